@@ -1,0 +1,1 @@
+export const countCodePoints = (text) => Array.from(text).length;
