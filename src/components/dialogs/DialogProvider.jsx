@@ -1,0 +1,59 @@
+import { useEffect, useMemo, useRef, useState } from "react";
+import { Keyboard } from "react-native";
+import { useSelector } from "react-redux";
+import { DialogsContext } from "@hooks/useDialogs";
+import { selectUserId } from "@redux/slices/sessionSlice";
+import SheetModal from "../layout/SheetModal";
+import ConfirmDialog from "./ConfirmDialog";
+import MenuDialog from "./MenuDialog";
+import ProgressDialog from "./ProgressDialog";
+
+/** Every dialog shares one Modal, because iOS cannot present a Modal while another is closing. */
+const DialogProvider = ({ progressIndicator, children }) => {
+  const [dialog, setDialog] = useState(null);
+  const closeLatestDialogRef = useRef(null);
+  const userId = useSelector(selectUserId);
+
+  const dialogs = useMemo(() => {
+    /** Returns `onClose(isConfirmed)`, which has no effect on a later dialog. */
+    const openDialog = (Component, props, onResult) => {
+      closeLatestDialogRef.current?.(false);
+      Keyboard.dismiss();
+      const onClose = (isConfirmed) => {
+        setDialog((current) => (current?.onClose === onClose ? null : current));
+        onResult?.(isConfirmed);
+      };
+      closeLatestDialogRef.current = onClose;
+      setDialog({ Component, props, onClose });
+      return onClose;
+    };
+    return {
+      confirmAction: (props) => new Promise((resolve) => openDialog(ConfirmDialog, props, resolve)),
+      openMenu: (props) => void openDialog(MenuDialog, props),
+      showProgress: () => openDialog(ProgressDialog, { title: "One moment…", progressIndicator }),
+    };
+  }, [progressIndicator]);
+
+  // A dialog's actions belong to the session in which it was opened.
+  useEffect(() => {
+    if (!userId) return undefined;
+    return () => closeLatestDialogRef.current?.(false);
+  }, [userId]);
+
+  const isProgress = dialog?.Component === ProgressDialog;
+  return (
+    <DialogsContext value={dialogs}>
+      {children}
+      <SheetModal
+        isVisible={dialog !== null}
+        isCompact={isProgress}
+        label={dialog?.props.title}
+        onClose={dialog && !isProgress ? () => dialog.onClose(false) : undefined}
+      >
+        {dialog && <dialog.Component {...dialog.props} onClose={dialog.onClose} />}
+      </SheetModal>
+    </DialogsContext>
+  );
+};
+
+export default DialogProvider;

@@ -1,0 +1,8 @@
+import { createContext, useContext } from "react";
+
+export const ReducedMotionContext = createContext(false);
+
+/** Returns whether the system's "reduce motion" setting is on. */
+const useReducedMotion = () => useContext(ReducedMotionContext);
+
+export default useReducedMotion;
