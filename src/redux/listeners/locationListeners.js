@@ -1,1 +1,116 @@
-export default () => {};
+import LocationReporter from "@realtime/LocationReporter";
+import { deadlineCheckRequested } from "../lifecycleActions";
+import {
+  selectIsLiveTripConnected,
+  selectLiveTrip,
+  selectLiveTripId,
+} from "../selectors/tripSelectors";
+import { getServerTime } from "../slices/connectionSlice";
+import {
+  fixesCleared,
+  localFixObtained,
+  locationPermissionChanged,
+  selectIsLocationPermissionPending,
+  selectIsSharingLocation,
+  selectIsWatchStalled,
+  selectLocationPermission,
+  selectSharingByTripId,
+  serverSharingChanged,
+  watchStalled,
+  watchStopped,
+} from "../slices/locationSlice";
+import { selectUserId } from "../slices/sessionSlice";
+import registerLocationOffListeners from "./locationOffListeners";
+
+const selectSharedTripId = (state) =>
+  selectIsSharingLocation(state) ? selectLiveTripId(state) : null;
+
+const selectShouldRequestPermission = (state) =>
+  selectIsLocationPermissionPending(state) && selectLocationPermission(state) !== null;
+
+const registerPermissionListeners = ({ dispatch, services, observe, onDispose }) => {
+  const { permissions, crashReporter } = services;
+
+  const storePermission = (permissionPromise) =>
+    permissionPromise.then(
+      (permission) => dispatch(locationPermissionChanged(permission)),
+      (error) => crashReporter.captureException(error),
+    );
+  const checkPermission = () => storePermission(permissions.check("location"));
+
+  observe(selectLiveTripId, (tripId) => {
+    if (tripId) checkPermission();
+  });
+  observe(selectShouldRequestPermission, (shouldRequest) => {
+    if (shouldRequest) storePermission(permissions.request("location"));
+  });
+  onDispose(permissions.subscribe(checkPermission));
+};
+
+const registerReporterListeners = ({ dispatch, getState, services, observe, onDispose }) => {
+  const { geolocation, socketPool, appState } = services;
+  let reporter = null;
+
+  const handlePosition = (position, ageMs) => {
+    const fix = { ...position, at: getServerTime(getState()) - ageMs };
+    dispatch(localFixObtained({ userId: selectUserId(getState()), fix }));
+    dispatch(deadlineCheckRequested());
+  };
+
+  const sendFix = (tripId, event) => {
+    const isWritten = socketPool.send(tripId, event);
+    if (isWritten && !selectSharingByTripId(getState())[tripId]?.isEnabledOnServer) {
+      dispatch(serverSharingChanged({ tripId, isEnabledOnServer: true }));
+    }
+    return isWritten;
+  };
+
+  const createReporter = (tripId) =>
+    new LocationReporter({
+      geolocation,
+      mode: selectLiveTrip(getState()).mode,
+      send: (event) => sendFix(tripId, event),
+      onPosition: handlePosition,
+      onStall: () => dispatch(watchStalled()),
+      onDenied: () => dispatch(locationPermissionChanged("denied")),
+    });
+
+  const stopReporter = () => {
+    reporter?.stop();
+    reporter = null;
+  };
+
+  observe(selectSharedTripId, (tripId, previousTripId) => {
+    stopReporter();
+    if (previousTripId) dispatch(watchStopped());
+    // A listener of watchStopped may have changed the live trip.
+    if (!tripId || tripId !== selectSharedTripId(getState())) return;
+    reporter = createReporter(tripId);
+    reporter.start();
+  });
+  observe(
+    (state) => selectLiveTrip(state)?.mode,
+    (mode) => reporter?.setMode(mode),
+  );
+  observe(selectIsLiveTripConnected, (isConnected) => {
+    if (isConnected) reporter?.handleReconnect();
+  });
+
+  // With when-in-use permission, iOS delivers positions only to a watch started in the foreground.
+  onDispose(
+    appState.subscribe((isActive) => {
+      if (isActive && selectIsWatchStalled(getState())) reporter.start();
+    }),
+  );
+  onDispose(stopReporter);
+};
+
+/** Shares the device's location with the live trip, whichever screen is mounted. */
+const registerLocationListeners = (context) => {
+  registerLocationOffListeners(context);
+  context.observe(selectLiveTripId, () => context.dispatch(fixesCleared()));
+  registerPermissionListeners(context);
+  registerReporterListeners(context);
+};
+
+export default registerLocationListeners;
