@@ -22,6 +22,8 @@ export const SocketState = Object.freeze({
 });
 
 export const CONNECT_TIMEOUT_MS = 8000;
+/** Counted from the end of the handshake. A full snapshot is slow to load on a weak signal. */
+export const SNAPSHOT_TIMEOUT_MS = 15_000;
 export const FOREGROUND_PING_INTERVAL_MS = 10_000;
 export const BACKGROUND_PING_INTERVAL_MS = 25_000;
 export const PONG_TIMEOUT_MS = 5000;
@@ -29,6 +31,16 @@ export const PONG_TIMEOUT_MS = 5000;
 export const OFFLINE_DELAY_MS = 2000;
 
 const TERMINAL_CLOSE_CODES = Object.values(CloseCode);
+
+/** Returns null unless `json` is an object with a `type`. */
+const parseEvent = (json) => {
+  try {
+    const event = JSON.parse(json);
+    return event?.type ? event : null;
+  } catch {
+    return null;
+  }
+};
 
 /**
  * One trip's WebSocket, with heartbeat and reconnection.
@@ -65,6 +77,8 @@ export default class TripSocket {
       [SOCKET_SUBPROTOCOL, `${BEARER_SUBPROTOCOL_PREFIX}${getToken()}`],
     );
     webSocket.binaryType = "arraybuffer";
+    webSocket.onopen = () =>
+      this.#stateDeadline.start(SNAPSHOT_TIMEOUT_MS, () => this.#scheduleReconnect());
     webSocket.onmessage = ({ data }) => this.#handleFrame(data);
     webSocket.onclose = ({ code }) => this.#handleClose(code);
     // A close event follows every error event.
@@ -112,12 +126,21 @@ export default class TripSocket {
   }
 
   #handleFrame(data) {
-    if (this.#isAwaitingPong) this.#schedulePing();
+    if (this.#isAwaitingPong) {
+      // A snapshot does not reset the backoff, because the server may close again right after it.
+      this.#failureCount = 0;
+      this.#schedulePing();
+    }
     if (typeof data !== "string") {
       this.#options.onBinary(new Uint8Array(data));
       return;
     }
-    const event = JSON.parse(data);
+    const event = parseEvent(data);
+    if (!event) {
+      // Skipping the frame could lose a message. A new snapshot restores the state.
+      this.#scheduleReconnect();
+      return;
+    }
     const webSocket = this.#webSocket;
     this.#options.onEvent(event);
     // onEvent may have called connect or disconnect.
@@ -134,7 +157,6 @@ export default class TripSocket {
   }
 
   #schedulePing() {
-    this.#failureCount = 0;
     this.#isAwaitingPong = false;
     const intervalMs = this.#options.isAppActive()
       ? FOREGROUND_PING_INTERVAL_MS
