@@ -7,6 +7,7 @@ import {
   RESULTS,
 } from "react-native-permissions";
 import appState from "@utils/appState";
+import createEmitter from "@utils/createEmitter";
 import createSerialQueue from "@utils/createSerialQueue";
 
 const getSystemPermissions = (name) => {
@@ -22,7 +23,7 @@ const getSystemPermissions = (name) => {
   return permissionsByName[name];
 };
 
-const listeners = new Set();
+const requestEmitter = createEmitter();
 /** On Android, a check returns DENIED both before the first request and after a refusal. */
 const refusedNames = new Set();
 /** Android reports a request as BLOCKED if another prompt is open. */
@@ -45,18 +46,18 @@ const permissions = {
     const results = await enqueueRequest(() => requestMultiple(getSystemPermissions(name)));
     const isGranted = includesResult(results, RESULTS.GRANTED);
     if (!isGranted && Platform.OS === "android") refusedNames.add(name);
-    listeners.forEach((listener) => listener());
+    requestEmitter.emit();
     return isGranted ? "granted" : "denied";
   },
 
   /** Fires after each request and on return to the foreground, as from Settings. */
   subscribe(listener) {
-    listeners.add(listener);
+    const unsubscribeFromRequests = requestEmitter.subscribe(listener);
     const unsubscribeFromAppState = appState.subscribe((isActive) => {
       if (isActive) listener();
     });
     return () => {
-      listeners.delete(listener);
+      unsubscribeFromRequests();
       unsubscribeFromAppState();
     };
   },

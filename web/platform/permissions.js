@@ -1,20 +1,20 @@
+import createEmitter from "@utils/createEmitter";
+
 const DESCRIPTOR_NAMES = { location: "geolocation", microphone: "microphone" };
 /** The timeout starts when the user has answered the prompt. The position itself is not used. */
 const PROMPT_POSITION_OPTIONS = { maximumAge: Infinity, timeout: 1000 };
 
-const listeners = new Set();
+const changeEmitter = createEmitter();
 const statusPromisesByName = new Map();
 /** Safari's Permissions API reports "prompt" even after the user has answered. */
 const answersByName = new Map();
-
-const notifyListeners = () => listeners.forEach((listener) => listener());
 
 const queryStatus = async (name) => {
   try {
     const status = await navigator.permissions.query({ name: DESCRIPTOR_NAMES[name] });
     status.addEventListener("change", () => {
       answersByName.delete(name);
-      notifyListeners();
+      changeEmitter.emit();
     });
     return status;
   } catch {
@@ -47,31 +47,30 @@ const promptFunctions = {
 /** The `permissions` service. On an insecure origin, browsers refuse both without a prompt. */
 const permissions = {
   openSettings: null,
-
-  isRequestable: () => globalThis.isSecureContext,
+  isInsecureOrigin: !globalThis.isSecureContext,
 
   async check(name) {
-    if (!permissions.isRequestable()) return "denied";
+    if (permissions.isInsecureOrigin) return "denied";
     if (!statusPromisesByName.has(name)) statusPromisesByName.set(name, queryStatus(name));
     const { state } = await statusPromisesByName.get(name);
     return state === "prompt" ? (answersByName.get(name) ?? state) : state;
   },
 
   async request(name) {
-    if (!permissions.isRequestable()) return "denied";
+    if (permissions.isInsecureOrigin) return "denied";
     const answer = (await promptFunctions[name]()) ? "granted" : "denied";
     answersByName.set(name, answer);
-    notifyListeners();
+    changeEmitter.emit();
     return answer;
   },
 
   /** Also fires when the page is focused, since a change in the system's settings has no event. */
   subscribe(listener) {
     const handleFocus = () => listener();
-    listeners.add(listener);
+    const unsubscribeFromChanges = changeEmitter.subscribe(listener);
     globalThis.addEventListener("focus", handleFocus);
     return () => {
-      listeners.delete(listener);
+      unsubscribeFromChanges();
       globalThis.removeEventListener("focus", handleFocus);
     };
   },

@@ -7,7 +7,6 @@ import { selectActiveTrips } from "../selectors/tripSelectors";
 import { memberUpdateReceived, snapshotReceived } from "../serverEvents";
 import { selectIsSocketLive } from "../slices/connectionSlice";
 import {
-  locationPauseChanged,
   selectIsLocationOff,
   selectSharingByTripId,
   serverSharingChanged,
@@ -32,40 +31,19 @@ const selectSendableOffTripIds = (state) =>
  */
 const registerLocationOffListeners = (context) => {
   const { dispatch, getState, services, onAction, observe } = context;
-  const { socketPool, storage, storageWriter } = services;
+  const { socketPool } = services;
 
   persistRecords(context, StoragePrefix.LOCATION_SHARING, selectSharingByTripId);
 
-  /** Adopts a pause from another browser tab, which shares this tab's storage. */
-  const adoptStoredPause = async (tripId) => {
-    const sharing = selectSharingByTripId(getState())[tripId];
-    await storageWriter.flush();
-    const storedSharing = JSON.parse(
-      await storage.getItem(StoragePrefix.LOCATION_SHARING + tripId),
-    );
-    if (storedSharing?.isPaused && sharing === selectSharingByTripId(getState())[tripId]) {
-      dispatch(locationPauseChanged({ tripId, isPaused: true }));
-    }
+  const storeServerSharing = (tripId, members) => {
+    const ownMember = members.find(({ userId }) => userId === selectUserId(getState()));
+    if (!ownMember) return;
+    dispatch(serverSharingChanged({ tripId, isEnabledOnServer: ownMember.locationEnabled }));
   };
-
-  const storeServerSharing = ({ tripId, isLiveTrip }, { locationEnabled }) => {
-    // In another trip, only another tab can have enabled the location, and that tab turns it off.
-    if (locationEnabled && !isLiveTrip) return;
-    dispatch(serverSharingChanged({ tripId, isEnabledOnServer: locationEnabled }));
-  };
-  const isOwnMember = (member) => member.userId === selectUserId(getState());
-
-  onAction(snapshotReceived, ({ payload }) => {
-    const ownMember = payload.members.find(isOwnMember);
-    if (ownMember) storeServerSharing(payload, ownMember);
-  });
-  onAction(memberUpdateReceived, async ({ payload }) => {
-    const { tripId, member } = payload;
-    if (!isOwnMember(member)) return;
-    const isOffUnexpected = !member.locationEnabled && !selectIsLocationOff(getState(), tripId);
-    if (!isOffUnexpected) storeServerSharing(payload, member);
-    else await adoptStoredPause(tripId);
-  });
+  onAction(snapshotReceived, ({ payload }) => storeServerSharing(payload.tripId, payload.members));
+  onAction(memberUpdateReceived, ({ payload }) =>
+    storeServerSharing(payload.tripId, [payload.member]),
+  );
 
   observe(
     selectPendingOffTripIds,

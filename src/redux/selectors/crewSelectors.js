@@ -1,0 +1,38 @@
+import { createSelector } from "@reduxjs/toolkit";
+import { getDistance } from "geolib";
+import { selectFix } from "../slices/locationSlice";
+import { selectUserId } from "../slices/sessionSlice";
+import { selectSpeakerId } from "../slices/voiceSlice";
+import { selectActiveMembers, selectMemberNamesById, selectMembers } from "./memberSelectors";
+import { selectTrip } from "./tripSelectors";
+
+const nameCollator = new Intl.Collator(undefined, { numeric: true });
+
+/** The current speaker, then members by most recent speech, then the others by name. */
+export const selectSortedCrewIds = createSelector(
+  [selectActiveMembers, selectMemberNamesById, (state) => selectSpeakerId(state)],
+  (members, namesById, speakerId) =>
+    [...members]
+      .sort(
+        (first, second) =>
+          Number(second.userId === speakerId) - Number(first.userId === speakerId) ||
+          (second.lastSpokeAt ?? 0) - (first.lastSpokeAt ?? 0) ||
+          nameCollator.compare(namesById[first.userId], namesById[second.userId]),
+      )
+      .map(({ userId }) => userId),
+);
+
+/** Empty for everyone but the owner, who alone receives the state "blocked". */
+export const selectBlockedMemberIds = createSelector([selectMembers], (members) =>
+  members.filter(({ state }) => state === "blocked").map(({ userId }) => userId),
+);
+
+const measureDistanceM = (from, to) => (from && to ? getDistance(from, to) : null);
+
+/** The straight-line distance from the user to a member, or null if either has no fix. */
+export const selectMemberDistanceM = (state, userId) =>
+  measureDistanceM(selectFix(state, selectUserId(state)), selectFix(state, userId));
+
+/** The straight-line distance from a member to the destination, or null if either is unknown. */
+export const selectRemainingDistanceM = (state, tripId, userId) =>
+  measureDistanceM(selectFix(state, userId), selectTrip(state, tripId)?.destination);
