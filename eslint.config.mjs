@@ -114,6 +114,7 @@ export default [
       react: { version: "detect" },
       "import-x/extensions": [".js", ".jsx", ".mjs"],
       "import-x/ignore": ["node_modules"],
+      "import-x/internal-regex": `^(${Object.keys(pathAliases).join("|")})/`,
       "import-x/resolver-next": [
         createNodeResolver({
           extensions: [".js", ".jsx", ".mjs", ".json", ".ts", ".tsx"],

@@ -11,6 +11,7 @@ export const StoragePrefix = Object.freeze({
   TRIP: "trip:",
   CHAT: "chat:",
   DRAFT: "draft:",
+  LAST_READ_SEQ: "lastReadSeq:",
   OUTBOX: "outbox:",
   LOCATION_SHARING: "locationSharing:",
 });

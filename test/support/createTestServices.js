@@ -1,18 +1,7 @@
+import createEmitter from "@utils/createEmitter";
 import createFakeGeolocation from "./createFakeGeolocation.js";
 import createFakeVoiceServices from "./createFakeVoiceServices.js";
 import createMemoryStorage from "./createMemoryStorage.js";
-
-/** Returns `{subscribe, emit}`. */
-export const createEmitter = () => {
-  const listeners = new Set();
-  return {
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-    emit: (...values) => listeners.forEach((listener) => listener(...values)),
-  };
-};
 
 const createFakeAppState = () => {
   const { subscribe, emit } = createEmitter();
