@@ -1,0 +1,29 @@
+import MapPin from "lucide-react-native/icons/map-pin";
+import { StyleSheet, View } from "react-native";
+import { useSelector } from "react-redux";
+import palette from "@assets/palette";
+import { selectLocationPermission } from "@redux/slices/locationSlice";
+import AppText from "../AppText";
+import IconCircle from "../IconCircle";
+
+/** Precedes the system's location prompt, which appears when a trip becomes live. */
+const LocationExplanation = () => {
+  const isGranted = useSelector(selectLocationPermission) === "granted";
+
+  return (
+    <View style={styles.row}>
+      <IconCircle icon={MapPin} />
+      <AppText variant="small" color={palette.textMuted} style={styles.text}>
+        {isGranted ? "You'll share your location." : "Next we'll ask for your location."} Only this
+        crew sees it, and only until you leave or the trip ends.
+      </AppText>
+    </View>
+  );
+};
+
+export default LocationExplanation;
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: 12 },
+  text: { flex: 1 },
+});
