@@ -38,11 +38,18 @@ export const selectUnsentMessageCount = (state, tripId) =>
 export const selectHasPendingMessages = (state, tripId) =>
   selectPendingMessages(state, tripId).length > 0;
 
+export const selectHasMessages = (state, tripId) => {
+  const { messages = [], hasOlderMessages = false } = selectHistory(state, tripId) ?? {};
+  return messages.length > 0 || hasOlderMessages || selectUnsentMessageCount(state, tripId) > 0;
+};
+
+const selectLastReadSeq = (state, tripId) => selectLastReadSeqsByTripId(state)[tripId] ?? 0;
+
 /** The other members' messages above the read position that were sent since the user joined. */
 export const selectUnreadMessages = createSelector(
   [
     (state, tripId) => selectHistory(state, tripId)?.messages,
-    (state, tripId) => selectLastReadSeqsByTripId(state)[tripId] ?? 0,
+    selectLastReadSeq,
     (state, tripId) => selectMember(state, tripId, selectUserId(state))?.joinedAt,
     selectUserId,
   ],
@@ -53,3 +60,14 @@ export const selectUnreadMessages = createSelector(
 );
 
 export const selectUnreadCount = (state, tripId) => selectUnreadMessages(state, tripId).length;
+
+/** The `seq` that the unread messages follow, including any not loaded yet, or null with none. */
+export const selectUnreadAfterSeq = (state, tripId) => {
+  const [firstUnreadMessage] = selectUnreadMessages(state, tripId);
+  if (!firstUnreadMessage) return null;
+  const loadedSeq = Math.min(
+    firstUnreadMessage.seq - 1,
+    selectHistory(state, tripId).lastContiguousSeq,
+  );
+  return Math.max(loadedSeq, selectLastReadSeq(state, tripId));
+};

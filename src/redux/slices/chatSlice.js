@@ -21,7 +21,7 @@ const initialState = {
   draftsByTripId: {},
   /**
    * The user's unacknowledged messages: `{tripId, userId, clientId, text, deliveryState, sortKey,
-   * afterSeq, isStored}`. If the server holds one, its `seq` is above `afterSeq`.
+   * queuedAt, afterSeq, isStored}`. If the server holds one, its `seq` is above `afterSeq`.
    */
   outboxEntriesById: {},
 };

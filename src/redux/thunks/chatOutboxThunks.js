@@ -18,7 +18,11 @@ import {
   messageStorageFailed,
   messageStored,
 } from "../slices/chatSlice";
-import { reconnectRequested, selectIsSocketReplaced } from "../slices/connectionSlice";
+import {
+  getServerTime,
+  reconnectRequested,
+  selectIsSocketReplaced,
+} from "../slices/connectionSlice";
 import { selectUserId } from "../slices/sessionSlice";
 import { displayToast } from "../slices/toastSlice";
 
@@ -44,6 +48,7 @@ export const sendMessage =
       text,
       deliveryState: DeliveryState.PENDING,
       sortKey: getNextSortKey(getState(), tripId),
+      queuedAt: getServerTime(getState()),
       afterSeq: selectHistory(getState(), tripId)?.latestSeq ?? 0,
       isStored: true,
     };

@@ -1,0 +1,58 @@
+import { useEffect, useRef } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSelector } from "react-redux";
+import metrics from "@assets/metrics";
+import palette from "@assets/palette";
+import RequestError from "@components/RequestError";
+import useRequest from "@hooks/useRequest";
+import { selectHasMessages } from "@redux/selectors/chatSelectors";
+import { selectTripPhase, TripPhase } from "@redux/selectors/tripSelectors";
+import { fetchClosedTripMessages } from "@redux/thunks/chatHistoryThunks";
+import ChatPlaceholder from "./ChatPlaceholder";
+import MessageComposer from "./MessageComposer";
+import MessageList from "./MessageList";
+
+/** A trip's messages and composer. It is read-only unless the trip's phase is ACTIVE. */
+const ChatPanel = ({ tripId, isVisible = true }) => {
+  const phase = useSelector((state) => selectTripPhase(state, tripId));
+  const hasMessages = useSelector((state) => selectHasMessages(state, tripId));
+  const { sendRequest, isPending, error } = useRequest(fetchClosedTripMessages);
+  const listRef = useRef(null);
+  const isReadOnly = phase !== TripPhase.ACTIVE;
+  const shouldFetch = isVisible && phase === TripPhase.ENDED;
+  const fetchError = shouldFetch ? error : null;
+
+  useEffect(() => {
+    if (shouldFetch) sendRequest({ tripId });
+  }, [sendRequest, shouldFetch, tripId]);
+
+  return (
+    <View style={styles.panel}>
+      <RequestError
+        error={fetchError}
+        onRetry={() => sendRequest({ tripId })}
+        style={styles.error}
+      />
+      <View style={styles.messages}>
+        {!hasMessages && (
+          <ChatPlaceholder tripId={tripId} isLoading={isPending} hasError={fetchError !== null} />
+        )}
+        {/* A hidden FlashList measures every row as empty, and would render them all. */}
+        {hasMessages && isVisible && (
+          <MessageList key={tripId} ref={listRef} tripId={tripId} isReadOnly={isReadOnly} />
+        )}
+      </View>
+      {!isReadOnly && (
+        <MessageComposer tripId={tripId} onSend={() => listRef.current?.showLatestMessage()} />
+      )}
+    </View>
+  );
+};
+
+export default ChatPanel;
+
+const styles = StyleSheet.create({
+  panel: { flex: 1, backgroundColor: palette.surface },
+  messages: { flex: 1 },
+  error: { marginHorizontal: metrics.gutter, marginVertical: 8 },
+});

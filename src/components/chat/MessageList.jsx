@@ -1,0 +1,100 @@
+import { FlashList } from "@shopify/flash-list";
+import { useCallback, useImperativeHandle, useMemo, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSelector } from "react-redux";
+import useOlderMessages from "@hooks/useOlderMessages";
+import useReadPosition from "@hooks/useReadPosition";
+import useStickyScroll from "@hooks/useStickyScroll";
+import {
+  selectHistory,
+  selectUnreadCount,
+  selectUnsentMessages,
+} from "@redux/selectors/chatSelectors";
+import { selectMemberNamesById, selectMembersById } from "@redux/selectors/memberSelectors";
+import { selectIsSocketOffline } from "@redux/slices/connectionSlice";
+import { selectUserId } from "@redux/slices/sessionSlice";
+import buildChatRows, { RowType } from "./buildChatRows";
+import ChatRow from "./ChatRow";
+import HistoryHeader from "./HistoryHeader";
+import ScrollToLatestButton from "./ScrollToLatestButton";
+
+const CONTENT_POSITION = { startRenderingFromBottom: true };
+const getRowKey = ({ key }) => key;
+const getRowType = ({ type }) => type;
+
+/** Opens at the first unread message, or else at the end. `ref` has `showLatestMessage()`. */
+const MessageList = ({ tripId, isReadOnly, ref }) => {
+  const history = useSelector((state) => selectHistory(state, tripId));
+  const unsentMessages = useSelector((state) => selectUnsentMessages(state, tripId));
+  const membersById = useSelector((state) => selectMembersById(state, tripId));
+  const namesById = useSelector((state) => selectMemberNamesById(state, tripId));
+  const unreadCount = useSelector((state) => selectUnreadCount(state, tripId));
+  const isOffline = useSelector((state) => selectIsSocketOffline(state, tripId));
+  const ownUserId = useSelector(selectUserId);
+
+  const { isAtEnd, isNearStart, scrollToEnd, listProps } = useStickyScroll({
+    isInitiallyAtEnd: unreadCount === 0,
+  });
+  const { dividerSeq, clearDivider } = useReadPosition({ tripId, isAtEnd });
+  const { hasError, retryLoading } = useOlderMessages({ tripId, isNearStart });
+
+  const rows = useMemo(
+    () =>
+      buildChatRows({
+        history,
+        unsentMessages,
+        membersById,
+        namesById,
+        ownUserId,
+        unreadAfterSeq: dividerSeq,
+      }),
+    [dividerSeq, history, membersById, namesById, ownUserId, unsentMessages],
+  );
+  const [dividerIndex] = useState(() => rows.findIndex(({ type }) => type === RowType.UNREAD));
+
+  useImperativeHandle(ref, () => ({
+    showLatestMessage() {
+      clearDivider();
+      scrollToEnd();
+    },
+  }));
+
+  const renderRow = useCallback(
+    ({ item: { key, ...row } }) => (
+      <ChatRow {...row} tripId={tripId} isReadOnly={isReadOnly} isOffline={isOffline} />
+    ),
+    [isOffline, isReadOnly, tripId],
+  );
+
+  return (
+    <View style={styles.container}>
+      <FlashList
+        {...listProps}
+        role="region"
+        aria-label="Messages"
+        tabIndex={0}
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={getRowKey}
+        getItemType={getRowType}
+        initialScrollIndex={dividerIndex === -1 ? undefined : dividerIndex}
+        maintainVisibleContentPosition={CONTENT_POSITION}
+        keyboardShouldPersistTaps="handled"
+        ListHeaderComponent={
+          <HistoryHeader
+            hasOlderMessages={history?.hasOlderMessages ?? false}
+            hasError={hasError}
+            onRetry={retryLoading}
+          />
+        }
+      />
+      {!isAtEnd && <ScrollToLatestButton unreadCount={unreadCount} onPress={scrollToEnd} />}
+    </View>
+  );
+};
+
+export default MessageList;
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+});
