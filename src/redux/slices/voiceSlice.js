@@ -2,32 +2,40 @@ import { createAction, createSlice, isAnyOf } from "@reduxjs/toolkit";
 import { TalkState } from "@realtime/voice/talkStates";
 import { snapshotReceived, speakerChangeReceived } from "../serverEvents";
 
+const initialState = {
+  /** The member who holds the live trip's floor, who may be this user. */
+  floorHolderId: null,
+  /** Whether the floor holder's chunks have stopped without an end event. */
+  isSpeakerStalled: false,
+  talkState: TalkState.IDLE,
+  /** The device's clock when this device requested the floor that it holds. */
+  talkStartedAt: null,
+  /** "granted", "denied" or "prompt" */
+  microphonePermission: "prompt",
+  isAudioSuspended: false,
+  /** The speaker of the transmission that can be replayed. */
+  replaySpeakerId: null,
+  isReplaying: false,
+};
+
 const voiceSlice = createSlice({
   name: "voice",
-  initialState: {
-    /** The member who holds the live trip's floor, who may be this user. */
-    speakerId: null,
-    talkState: TalkState.IDLE,
-    /** The device's clock when this device requested the floor that it holds. */
-    talkStartedAt: null,
-    /** "granted", "denied" or "prompt" */
-    microphonePermission: "prompt",
-    isAudioSuspended: false,
-    /** The speaker of the transmission that can be replayed. */
-    replaySpeakerId: null,
-    isReplaying: false,
-  },
+  initialState,
   reducers: {
     voiceStatusChanged(state, { payload: changes }) {
       Object.assign(state, changes);
     },
+    voiceSessionEnded: ({ microphonePermission }) => ({ ...initialState, microphonePermission }),
   },
   extraReducers: (builder) =>
     builder.addMatcher(isAnyOf(snapshotReceived, speakerChangeReceived), (state, { payload }) => {
-      if (payload.isLiveTrip) state.speakerId = payload.speaker?.userId ?? null;
+      if (!payload.isLiveTrip) return;
+      state.floorHolderId = payload.speaker?.userId ?? null;
+      state.isSpeakerStalled = false;
     }),
   selectors: {
-    selectSpeakerId: (state) => state.speakerId,
+    selectFloorHolderId: (state) => state.floorHolderId,
+    selectSpeakerId: (state) => (state.isSpeakerStalled ? null : state.floorHolderId),
     selectTalkState: (state) => state.talkState,
     selectTalkStartedAt: (state) => state.talkStartedAt,
     selectMicrophonePermission: (state) => state.microphonePermission,
@@ -41,8 +49,9 @@ export const talkPressed = createAction("voice/talkPressed");
 export const talkReleased = createAction("voice/talkReleased");
 export const replayToggled = createAction("voice/replayToggled");
 
-export const { voiceStatusChanged } = voiceSlice.actions;
+export const { voiceStatusChanged, voiceSessionEnded } = voiceSlice.actions;
 export const {
+  selectFloorHolderId,
   selectSpeakerId,
   selectTalkState,
   selectTalkStartedAt,

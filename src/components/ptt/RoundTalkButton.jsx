@@ -1,0 +1,51 @@
+import { StyleSheet, View } from "react-native";
+import metrics from "@assets/metrics";
+import palette from "@assets/palette";
+import AppText from "@components/AppText";
+import useServices from "@hooks/useServices";
+import PulseRing from "./PulseRing";
+import TalkButton from "./TalkButton";
+import { ButtonState } from "./useTalkAppearance";
+
+/** `buttonState` and `button` come from `useTalkAppearance`. */
+const RoundTalkButton = ({ buttonState, button }) => {
+  const { hasHardwareKeyboard } = useServices();
+  const { icon: Icon, label, color, backgroundColor, elapsedText } = button;
+  const hasKeyHint = hasHardwareKeyboard && buttonState === ButtonState.IDLE;
+
+  return (
+    <View>
+      {buttonState === ButtonState.SPEAKING && <PulseRing color={backgroundColor} />}
+      <TalkButton
+        buttonState={buttonState}
+        label={label}
+        style={[styles.button, { backgroundColor }]}
+      >
+        <Icon size={30} color={color} />
+        <AppText
+          variant={elapsedText ? "heading" : "captionMedium"}
+          color={color}
+          maxFontSizeMultiplier={1.3}
+          style={styles.label}
+        >
+          {elapsedText ?? (hasKeyHint ? "Hold Space" : label)}
+        </AppText>
+      </TalkButton>
+    </View>
+  );
+};
+
+export default RoundTalkButton;
+
+const styles = StyleSheet.create({
+  button: {
+    width: metrics.talkButtonSize,
+    minHeight: metrics.talkButtonSize,
+    gap: 2,
+    borderRadius: metrics.pillRadius,
+    borderWidth: 4,
+    borderColor: palette.surface,
+    ...metrics.shadow,
+  },
+  label: { textAlign: "center", fontVariant: ["tabular-nums"] },
+});

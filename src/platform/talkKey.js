@@ -1,0 +1,4 @@
+/** The `talkKey` service. A phone has no key for push-to-talk. */
+const talkKey = { subscribe: () => () => {} };
+
+export default talkKey;

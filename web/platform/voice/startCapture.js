@@ -1,0 +1,56 @@
+const CONSTRAINTS = {
+  audio: { channelCount: 1, echoCancellation: true, noiseSuppression: true, autoGainControl: true },
+};
+const WORKLET_OPTIONS = { numberOfOutputs: 0, channelCount: 1, channelCountMode: "explicit" };
+/** A worklet in an interrupted context may not acknowledge the stop message. */
+const FLUSH_TIMEOUT_MS = 100;
+
+/**
+ * Opens the microphone and calls `onSamples(samples, sampleRate)` at the rate of `context`, since
+ * Firefox rejects a microphone in a context of another rate. `stop()` resolves after the last call.
+ */
+const startCapture = (context, workletPromise, { onSamples, onError }) => {
+  let isStopped = false;
+  let tracks = [];
+  let sourceNode = null;
+  let workletNode = null;
+
+  const stopTracks = () => tracks.forEach((track) => track.stop());
+  const reportInterruption = () => onError(new Error("The microphone was interrupted"));
+  const handleStateChange = () => {
+    if (context.state !== "running") reportInterruption();
+  };
+
+  const connectMicrophone = async () => {
+    const stream = await navigator.mediaDevices.getUserMedia(CONSTRAINTS);
+    tracks = stream.getTracks();
+    if (isStopped) stopTracks();
+    await workletPromise;
+    if (isStopped) return;
+    Object.assign(tracks[0], { onended: reportInterruption, onmute: reportInterruption });
+    context.addEventListener("statechange", handleStateChange);
+    workletNode = new AudioWorkletNode(context, "capture", WORKLET_OPTIONS);
+    workletNode.port.onmessage = ({ data }) => data && onSamples(data, context.sampleRate);
+    sourceNode = new MediaStreamAudioSourceNode(context, { mediaStream: stream });
+    sourceNode.connect(workletNode);
+  };
+  connectMicrophone().catch(onError);
+
+  return {
+    async stop() {
+      isStopped = true;
+      stopTracks();
+      context.removeEventListener("statechange", handleStateChange);
+      sourceNode?.disconnect();
+      if (!workletNode) return;
+      await new Promise((resolve) => {
+        setTimeout(resolve, FLUSH_TIMEOUT_MS);
+        workletNode.port.addEventListener("message", ({ data }) => data === null && resolve());
+        workletNode.port.postMessage("stop");
+      });
+      workletNode.port.close();
+    },
+  };
+};
+
+export default startCapture;
