@@ -8,7 +8,7 @@ import {
 } from "react-native-permissions";
 import appState from "@utils/appState";
 import createEmitter from "@utils/createEmitter";
-import createSerialQueue from "@utils/createSerialQueue";
+import { enqueuePermissionRequest } from "./permissionRequestQueue";
 
 const getSystemPermissions = (name) => {
   const { IOS, ANDROID } = PERMISSIONS;
@@ -26,8 +26,6 @@ const getSystemPermissions = (name) => {
 const requestEmitter = createEmitter();
 /** On Android, a check returns DENIED both before the first request and after a refusal. */
 const refusedNames = new Set();
-/** Android reports a request as BLOCKED if another prompt is open. */
-const enqueueRequest = createSerialQueue();
 
 const includesResult = (resultsByPermission, result) =>
   Object.values(resultsByPermission).includes(result);
@@ -43,7 +41,9 @@ const permissions = {
   },
 
   async request(name) {
-    const results = await enqueueRequest(() => requestMultiple(getSystemPermissions(name)));
+    const results = await enqueuePermissionRequest(() =>
+      requestMultiple(getSystemPermissions(name)),
+    );
     const isGranted = includesResult(results, RESULTS.GRANTED);
     if (!isGranted && Platform.OS === "android") refusedNames.add(name);
     requestEmitter.emit();

@@ -3,7 +3,6 @@ import MapPin from "lucide-react-native/icons/map-pin";
 import MapPinOff from "lucide-react-native/icons/map-pin-off";
 import { StyleSheet, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
-import metrics from "@assets/metrics";
 import palette from "@assets/palette";
 import usePermissionHelp from "@hooks/usePermissionHelp";
 import useServices from "@hooks/useServices";

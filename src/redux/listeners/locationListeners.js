@@ -28,8 +28,9 @@ const selectSharedTripId = (state) =>
 const selectShouldRequestPermission = (state) =>
   selectIsLocationPermissionPending(state) && selectLocationPermission(state) !== null;
 
-const registerPermissionListeners = ({ dispatch, services, observe, onDispose }) => {
-  const { permissions, crashReporter } = services;
+const registerPermissionListeners = ({ dispatch, getState, services, observe, onDispose }) => {
+  const { permissions, appState, crashReporter } = services;
+  let isRequesting = false;
 
   const storePermission = (permissionPromise) =>
     permissionPromise.then(
@@ -38,12 +39,19 @@ const registerPermissionListeners = ({ dispatch, services, observe, onDispose })
     );
   const checkPermission = () => storePermission(permissions.check("location"));
 
+  // Android cannot show a prompt while the app is in the background.
+  const requestPermissionIfDue = async () => {
+    if (isRequesting || !appState.isActive() || !selectShouldRequestPermission(getState())) return;
+    isRequesting = true;
+    await storePermission(permissions.request("location"));
+    isRequesting = false;
+  };
+
   observe(selectLiveTripId, (tripId) => {
     if (tripId) checkPermission();
   });
-  observe(selectShouldRequestPermission, (shouldRequest) => {
-    if (shouldRequest) storePermission(permissions.request("location"));
-  });
+  observe(selectShouldRequestPermission, requestPermissionIfDue);
+  onDispose(appState.subscribe(requestPermissionIfDue));
   onDispose(permissions.subscribe(checkPermission));
 };
 
