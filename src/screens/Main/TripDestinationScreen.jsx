@@ -1,0 +1,48 @@
+import { useState } from "react";
+import { useSelector } from "react-redux";
+import palette from "@assets/palette";
+import AppText from "@components/AppText";
+import Button from "@components/Button";
+import FormScreenLayout from "@components/layout/FormScreenLayout";
+import ScreenHeader from "@components/layout/ScreenHeader";
+import DestinationField from "@components/map/DestinationField";
+import RequestError from "@components/RequestError";
+import useRequest from "@hooks/useRequest";
+import { selectTrip } from "@redux/selectors/tripSelectors";
+import { updateTrip } from "@redux/thunks/tripThunks";
+
+const TripDestinationScreen = ({ navigation, route }) => {
+  const { tripId } = route.params;
+  const savedDestination = useSelector((state) => selectTrip(state, tripId)?.destination ?? null);
+  const [destination, setDestination] = useState(savedDestination);
+  const { sendRequest, isPending, error } = useRequest(updateTrip);
+
+  const saveDestination = async () => {
+    const { isSuccess } = await sendRequest({ tripId, destination });
+    if (isSuccess && navigation.isFocused()) navigation.goBack();
+  };
+
+  return (
+    <FormScreenLayout
+      header={<ScreenHeader title="Destination" onBack={navigation.goBack} />}
+      footer={
+        <>
+          <RequestError error={error} onRetry={saveDestination} />
+          <Button
+            title={savedDestination && !destination ? "Remove destination" : "Save destination"}
+            disabled={destination === savedDestination}
+            isLoading={isPending}
+            onPress={saveDestination}
+          />
+        </>
+      }
+    >
+      <AppText color={palette.textMuted}>
+        Put the pin where you'll meet. Your crew shows as arrived when they get there.
+      </AppText>
+      <DestinationField label="Destination" value={destination} onChange={setDestination} />
+    </FormScreenLayout>
+  );
+};
+
+export default TripDestinationScreen;
