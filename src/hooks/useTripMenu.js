@@ -6,10 +6,10 @@ import MapPinOff from "lucide-react-native/icons/map-pin-off";
 import { useDispatch, useSelector } from "react-redux";
 import { selectIsTripOwner, selectTrip } from "@redux/selectors/tripSelectors";
 import { locationPauseChanged, selectIsLocationPaused } from "@redux/slices/locationSlice";
-import { displayToast } from "@redux/slices/toastSlice";
-import { closeTrip, replaceTripCode } from "@redux/thunks/tripThunks";
+import { closeTrip } from "@redux/thunks/tripThunks";
 import useDialogs from "./useDialogs";
 import useLeaveTrip from "./useLeaveTrip";
+import useNewCodeOffer from "./useNewCodeOffer";
 import useRetriedRequest from "./useRetriedRequest";
 
 /** Returns the function that opens the trip menu. `additionalItems` are listed first. */
@@ -18,20 +18,16 @@ const useTripMenu = (tripId, additionalItems = []) => {
   const { confirmAction, openMenu } = useDialogs();
   const runRequest = useRetriedRequest();
   const leaveTrip = useLeaveTrip(tripId);
+  const offerNewCode = useNewCodeOffer(tripId);
   const tripName = useSelector((state) => selectTrip(state, tripId)?.name);
   const isOwner = useSelector((state) => selectIsTripOwner(state, tripId));
   const isPaused = useSelector((state) => selectIsLocationPaused(state, tripId));
 
-  const replaceCode = async () => {
-    const isConfirmed = await confirmAction({
+  const replaceCode = () =>
+    offerNewCode({
       title: "Get a new code?",
       message: "The current code and link will stop working. Everyone in the trip stays in it.",
-      confirmLabel: "New code",
     });
-    if (!isConfirmed) return;
-    const { isSuccess, payload: trip } = await runRequest(replaceTripCode({ tripId }));
-    if (isSuccess) dispatch(displayToast({ text: `New code: ${trip.code}`, tone: "success" }));
-  };
 
   const endTrip = async () => {
     const isConfirmed = await confirmAction({
