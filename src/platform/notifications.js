@@ -1,0 +1,72 @@
+import notifee, { AndroidImportance, AuthorizationStatus, EventType } from "@notifee/react-native";
+import { v4 as createUuid } from "uuid";
+import displayNotification from "./displayNotification";
+import { subscribeToNotifeeEvents } from "./notifeeEvents";
+import { enqueuePermissionRequest } from "./permissionRequestQueue";
+
+const CHAT_CHANNEL = {
+  id: "chat",
+  name: "Chat messages",
+  importance: AndroidImportance.HIGH,
+  sound: "default",
+};
+
+const getNotificationId = (tripId) => `chat:${tripId}`;
+
+/** Returns `{tripId, displayId}` for a chat notification, and null for any other. */
+const getChatData = (notification) => (notification?.data?.displayId ? notification.data : null);
+
+const pressListeners = new Set();
+/** iOS reports the press that launched the app as an event, which can precede every listener. */
+let undeliveredPress = null;
+/** Android returns the last press from getInitialNotification, even if it was already an event. */
+let deliveredDisplayId = null;
+
+subscribeToNotifeeEvents(({ type, detail }) => {
+  const press = type === EventType.PRESS && getChatData(detail.notification);
+  if (!press) return;
+  if (pressListeners.size === 0) undeliveredPress = press;
+  else deliveredDisplayId = press.displayId;
+  pressListeners.forEach((listener) => listener({ tripId: press.tripId }));
+});
+
+/** The `notifications` service. It shows one chat notification per trip. */
+const notifications = {
+  requestPermission: () =>
+    enqueuePermissionRequest(async () => {
+      // On Android, even a request for a granted permission pauses the activity.
+      const { authorizationStatus } = await notifee.getNotificationSettings();
+      if (authorizationStatus !== AuthorizationStatus.AUTHORIZED) await notifee.requestPermission();
+    }),
+
+  display: ({ tripId, title, body }) =>
+    displayNotification({
+      id: getNotificationId(tripId),
+      title,
+      body,
+      data: { tripId, displayId: createUuid() },
+      channel: CHAT_CHANNEL,
+      android: { importance: CHAT_CHANNEL.importance, sound: "default", showTimestamp: true },
+      ios: { sound: "default" },
+    }),
+
+  cancel: (tripId) => notifee.cancelDisplayedNotification(getNotificationId(tripId)),
+
+  /** Resolves to `{tripId}` if a chat notification opened the app, and otherwise to null. */
+  async getInitialPress() {
+    const previousDisplayId = deliveredDisplayId;
+    const initialNotification = await notifee.getInitialNotification();
+    const press = undeliveredPress ?? getChatData(initialNotification?.notification);
+    undeliveredPress = null;
+    if (!press || press.displayId === previousDisplayId) return null;
+    deliveredDisplayId = press.displayId;
+    return { tripId: press.tripId };
+  },
+
+  subscribeToPress(listener) {
+    pressListeners.add(listener);
+    return () => pressListeners.delete(listener);
+  },
+};
+
+export default notifications;
