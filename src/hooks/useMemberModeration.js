@@ -1,8 +1,9 @@
 import { useDispatch, useSelector } from "react-redux";
 import { selectMemberName } from "@redux/selectors/memberSelectors";
 import { displayToast } from "@redux/slices/toastSlice";
-import { moderateMember, replaceTripCode } from "@redux/thunks/tripThunks";
+import { moderateMember } from "@redux/thunks/tripThunks";
 import useDialogs from "./useDialogs";
+import useNewCodeOffer from "./useNewCodeOffer";
 import useRetriedRequest from "./useRetriedRequest";
 
 /** Returns the owner's actions on one member. Each continues if the calling component unmounts. */
@@ -10,23 +11,11 @@ const useMemberModeration = (tripId, userId) => {
   const dispatch = useDispatch();
   const { confirmAction } = useDialogs();
   const runRequest = useRetriedRequest();
+  const offerNewCode = useNewCodeOffer(tripId);
   const name = useSelector((state) => selectMemberName(state, tripId, userId));
 
   const sendAction = async (action) =>
     (await runRequest(moderateMember({ tripId, userId, action }))).isSuccess;
-
-  const offerNewCode = async () => {
-    const isConfirmed = await confirmAction({
-      title: "Get a new code too?",
-      message: `${name} is blocked, but could open the old link in another browser. A new code stops that. Your crew stays in the trip.`,
-      confirmLabel: "New code",
-      cancelLabel: "Keep this code",
-    });
-    if (!isConfirmed) return;
-    const { isSuccess, payload: trip } = await runRequest(replaceTripCode({ tripId }));
-    if (isSuccess)
-      dispatch(displayToast({ text: `The new code is ${trip.code}`, tone: "success" }));
-  };
 
   return {
     async removeMember() {
@@ -45,7 +34,12 @@ const useMemberModeration = (tripId, userId) => {
         confirmLabel: "Block",
         isDestructive: true,
       });
-      if (isConfirmed && (await sendAction("block"))) await offerNewCode();
+      if (!isConfirmed || !(await sendAction("block"))) return;
+      await offerNewCode({
+        title: "Get a new code too?",
+        message: `${name} is blocked, but could open the old link in another browser. A new code stops that. Your crew stays in the trip.`,
+        cancelLabel: "Keep this code",
+      });
     },
     async unblockMember() {
       if (await sendAction("unblock")) {

@@ -1,40 +1,39 @@
 import { Linking, Platform } from "react-native";
-import formatRouteTarget from "@utils/formatRouteTarget";
+import {
+  buildAppleMapsUrl,
+  buildGoogleMapsIosUrl,
+  buildGoogleMapsUrl,
+  buildWazeUrl,
+} from "@utils/routeUrls";
 
-const APPLE_MAPS = "Apple Maps";
+const WAZE = { probeUrl: "waze://", buildUrl: (route) => buildWazeUrl("waze://", route) };
 
-// Waze has no walking routes.
-const buildWazeUrl = (target) => `waze://?ll=${target}&navigate=yes`;
-
-const URL_BUILDERS_BY_PLATFORM = {
+/** Only the app itself handles its `probeUrl`. An app without one is always listed. */
+const APPS_BY_PLATFORM = {
   ios: {
-    [APPLE_MAPS]: (target, isWalking) => `maps://?daddr=${target}&dirflg=${isWalking ? "w" : "d"}`,
-    "Google Maps": (target, isWalking) =>
-      `comgooglemaps://?daddr=${target}&directionsmode=${isWalking ? "walking" : "driving"}`,
-    Waze: buildWazeUrl,
+    "Apple Maps": { buildUrl: (route) => buildAppleMapsUrl("maps://", route) },
+    "Google Maps": { probeUrl: "comgooglemaps://", buildUrl: buildGoogleMapsIosUrl },
+    Waze: WAZE,
   },
   android: {
-    "Google Maps": (target, isWalking) =>
-      `google.navigation:q=${target}&mode=${isWalking ? "w" : "d"}`,
-    Waze: buildWazeUrl,
+    // Waze also handles `google.navigation:`, so that scheme would open a chooser or the wrong app.
+    "Google Maps": { probeUrl: "google.streetview:cbll=0,0", buildUrl: buildGoogleMapsUrl },
+    Waze: WAZE,
   },
 };
 
-const getUrlBuilders = () => URL_BUILDERS_BY_PLATFORM[Platform.OS];
-
-const isAppListed = async (appName) =>
-  appName === APPLE_MAPS || Linking.canOpenURL(getUrlBuilders()[appName]("0,0", false));
-
-/** The `routeApps` service. It lists the installed apps, and always Apple Maps on iOS. */
+/** The `routeApps` service. */
 const routeApps = {
   async listAppNames() {
-    const appNames = Object.keys(getUrlBuilders());
-    const listedFlags = await Promise.all(appNames.map(isAppListed));
-    return appNames.filter((_, index) => listedFlags[index]);
+    const apps = APPS_BY_PLATFORM[Platform.OS];
+    const installedFlags = await Promise.all(
+      Object.values(apps).map(({ probeUrl }) => !probeUrl || Linking.canOpenURL(probeUrl)),
+    );
+    return Object.keys(apps).filter((_, index) => installedFlags[index]);
   },
 
-  openRoute: (appName, { destination, isWalking }) =>
-    Linking.openURL(getUrlBuilders()[appName](formatRouteTarget(destination), isWalking)),
+  openRoute: (appName, route) =>
+    Linking.openURL(APPS_BY_PLATFORM[Platform.OS][appName].buildUrl(route)),
 };
 
 export default routeApps;

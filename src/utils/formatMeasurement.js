@@ -18,7 +18,7 @@ export const createMeasurementFormatters = (locale) => {
     minimumFractionDigits: 1,
     maximumFractionDigits: 1,
   });
-  const region = REGION_PATTERN.exec(integerFormat.resolvedOptions().locale)?.[1];
+  const region = REGION_PATTERN.exec(locale)?.[1];
   const { longUnit, shortUnit } = UNITS_BY_REGION[region] ?? METRIC_UNITS;
 
   return {
@@ -39,4 +39,6 @@ export const createMeasurementFormatters = (locale) => {
 };
 
 /** These follow the device's locale. */
-export const { formatDistance, formatSpeed } = createMeasurementFormatters();
+export const { formatDistance, formatSpeed } = createMeasurementFormatters(
+  new Intl.NumberFormat().resolvedOptions().locale,
+);

@@ -1,22 +1,18 @@
-import formatRouteTarget from "@utils/formatRouteTarget";
+import { buildAppleMapsUrl, buildGoogleMapsUrl, buildWazeUrl } from "@utils/routeUrls";
 
 const URL_BUILDERS = {
-  "Apple Maps": (target, isWalking) =>
-    `https://maps.apple.com/?daddr=${target}&dirflg=${isWalking ? "w" : "d"}`,
-  "Google Maps": (target, isWalking) =>
-    `https://www.google.com/maps/dir/?api=1&destination=${encodeURIComponent(target)}` +
-    `&travelmode=${isWalking ? "walking" : "driving"}&dir_action=navigate`,
-  Waze: (target) => `https://waze.com/ul?ll=${encodeURIComponent(target)}&navigate=yes`,
+  "Apple Maps": (route) => buildAppleMapsUrl("https://maps.apple.com/", route),
+  "Google Maps": buildGoogleMapsUrl,
+  Waze: (route) => buildWazeUrl("https://waze.com/ul", route),
 };
 
 /** The `routeApps` service. Each https link opens the installed app, or else its website. */
 const routeApps = {
   listAppNames: async () => Object.keys(URL_BUILDERS),
 
-  async openRoute(appName, { destination, isWalking }) {
-    const url = URL_BUILDERS[appName](formatRouteTarget(destination), isWalking);
+  async openRoute(appName, route) {
     // The page's address contains the join code, so it is not sent as the referrer.
-    globalThis.open(url, "_blank", "noopener,noreferrer");
+    globalThis.open(URL_BUILDERS[appName](route), "_blank", "noopener,noreferrer");
   },
 };
 
