@@ -1,0 +1,108 @@
+import { WebSocket } from "ws";
+import { ServerEvent } from "../../common/protocol.js";
+import { RateWindow } from "./RateWindow.js";
+
+const TEXT_FRAME_OPTIONS = { binary: false };
+const POLICY_VIOLATION_CLOSE_CODE = 1008;
+
+export const encodeEvent = (event) => Buffer.from(JSON.stringify(event));
+
+const checkHeartbeat = (socket) => socket.checkHeartbeat();
+
+/** The server's end of a connection. It enforces the per-socket limits. */
+export class ClientSocket extends WebSocket {
+  /** The RoomMember, while the socket is in a room. */
+  member = null;
+  hasMissedFixes = false;
+  #limits;
+  #tcpSocket;
+  #frameRate;
+  #lastFrameAt;
+  #heartbeatTimeout;
+
+  enterRoom(member, tcpSocket, limits) {
+    this.member = member;
+    this.#limits = limits;
+    this.#tcpSocket = tcpSocket;
+    this.#frameRate = new RateWindow(limits.frameRate);
+    this.#lastFrameAt = performance.now();
+    this.#heartbeatTimeout = setTimeout(checkHeartbeat, limits.pingIntervalMs, this);
+    member.room.addSocket(this);
+  }
+
+  leaveRoom() {
+    clearTimeout(this.#heartbeatTimeout);
+    this.member?.room.removeSocket(this);
+    this.member = null;
+  }
+
+  /** Leaves the room at once, since the peer can delay the closing handshake. */
+  disconnect(closeCode) {
+    this.leaveRoom();
+    this.close(closeCode);
+  }
+
+  /** Counts a received frame, and returns whether to process it. */
+  admitFrame() {
+    if (!this.member) return false;
+    const now = performance.now();
+    if (this.#frameRate.getRetryAfterMs(now) > 0) {
+      this.disconnect(POLICY_VIOLATION_CLOSE_CODE);
+      return false;
+    }
+    this.#frameRate.consume(now);
+    this.#lastFrameAt = now;
+    return true;
+  }
+
+  checkHeartbeat() {
+    const { socketIdleTimeoutMs, pingIntervalMs } = this.#limits;
+    const remainingMs = Math.floor(this.#lastFrameAt + socketIdleTimeoutMs - performance.now());
+    if (remainingMs <= 0) {
+      this.terminate();
+      return;
+    }
+    this.ping();
+    this.#heartbeatTimeout = setTimeout(
+      checkHeartbeat,
+      Math.min(remainingMs, pingIntervalMs),
+      this,
+    );
+  }
+
+  get isCongested() {
+    return this.bufferedAmount > this.#limits.congestedBufferBytes;
+  }
+
+  /** `payload` comes from `encodeEvent`, so that a broadcast serializes once. */
+  sendText(payload) {
+    this.send(payload, TEXT_FRAME_OPTIONS);
+    if (!this.#tcpSocket.writableCorked) this.enforceBufferLimit();
+  }
+
+  sendBinary(payload) {
+    this.send(payload);
+  }
+
+  sendEvent(event) {
+    this.sendText(encodeEvent(event));
+  }
+
+  sendError(code, message) {
+    this.sendEvent({ type: ServerEvent.ERROR, code, message });
+  }
+
+  /** The frames sent until `uncork` leave in one system call. */
+  cork() {
+    this.#tcpSocket.cork();
+  }
+
+  uncork() {
+    this.#tcpSocket.uncork();
+    this.enforceBufferLimit();
+  }
+
+  enforceBufferLimit() {
+    if (this.bufferedAmount > this.#limits.maxBufferBytes) this.terminate();
+  }
+}
