@@ -20,7 +20,7 @@ const buildNotification = (state, { tripId, userId, text }) => {
 };
 
 /** Shows the live trip's newest unread message if it arrives in the background, until it is read. */
-const registerChatNotificationListeners = ({ getState, services, observe }) => {
+const registerChatNotificationListeners = ({ getState, services, onAction, observe }) => {
   const { notifications, appState } = services;
   // A cancellation must not overtake the display that it follows.
   const enqueue = createSerialQueue();
