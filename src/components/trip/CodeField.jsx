@@ -14,7 +14,7 @@ const LABEL = "Trip code";
 const KEYBOARD_TYPE = Platform.select({ ios: "ascii-capable", android: "visible-password" });
 
 /** One box per character under one transparent TextInput, so that paste and screen readers work. */
-const CodeField = ({ value, onChange, errorText, ...inputProps }) => {
+const CodeField = ({ value, onChangeText, errorText, ...inputProps }) => {
   const [isFocused, setIsFocused] = useState(false);
   const activeIndex = isFocused ? Math.min(value.length, JOIN_CODE_LENGTH - 1) : null;
 
@@ -42,7 +42,7 @@ const CodeField = ({ value, onChange, errorText, ...inputProps }) => {
           aria-label={LABEL}
           aria-invalid={Boolean(errorText)}
           value={value}
-          onChangeText={(text) => onChange(parseCodeInput(text, value))}
+          onChangeText={(text) => onChangeText(parseCodeInput(text, value))}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           keyboardType={KEYBOARD_TYPE}

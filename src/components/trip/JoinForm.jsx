@@ -1,10 +1,11 @@
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSelector } from "react-redux";
 import { JoinIllustration } from "@assets/illustrations";
 import metrics from "@assets/metrics";
 import { ErrorCode } from "@common/protocol";
 import useConfirmTripSwitch from "@hooks/useConfirmTripSwitch";
+import useField, { validateFields } from "@hooks/useField";
 import useRequest from "@hooks/useRequest";
 import useServices from "@hooks/useServices";
 import { selectUser } from "@redux/slices/sessionSlice";
@@ -38,43 +39,27 @@ const JoinForm = ({ initialCode = "", onJoined, onDirtyChange, children }) => {
   const isShortWindow = useWindowDimensions().height < metrics.shortWindowHeight;
   // Fixed at mount, because some browsers shrink the window when the keyboard opens.
   const [hasIllustration] = useState(!isShortWindow);
-  const savedName = useSelector(selectUser)?.displayName ?? "";
-  const linkCode = parseCodeInput(initialCode);
-  const [code, setCode] = useState(linkCode);
-  const [displayName, setDisplayName] = useState(savedName);
-  const [fieldErrors, setFieldErrors] = useState({});
-  const codeInputRef = useRef(null);
-  const nameInputRef = useRef(null);
+  const codeField = useField(parseCodeInput(initialCode), getJoinCodeError);
+  const nameField = useField(useSelector(selectUser)?.displayName ?? "", getDisplayNameError);
+  const code = codeField.value;
+  const refusalText = CODE_ERROR_CODES.includes(error?.code) ? describeError(error) : null;
 
-  const isDirty = code !== linkCode || displayName.trim() !== savedName;
+  const isDirty = codeField.isDirty || nameField.isDirty;
   useEffect(() => {
     onDirtyChange?.(isDirty);
   }, [isDirty, onDirtyChange]);
 
-  const refusalText = CODE_ERROR_CODES.includes(error?.code) ? describeError(error) : null;
-
   const changeCode = (nextCode) => {
-    setCode(nextCode);
-    setFieldErrors({ ...fieldErrors, code: null });
+    codeField.inputProps.onChangeText(nextCode);
     clearError();
   };
 
-  const changeDisplayName = (nextName) => {
-    setDisplayName(nextName);
-    setFieldErrors({ ...fieldErrors, displayName: null });
-  };
-
   const submitForm = async () => {
-    const errors = { code: getJoinCodeError(code), displayName: getDisplayNameError(displayName) };
-    setFieldErrors(errors);
-    if (errors.code || errors.displayName) {
-      (errors.code ? codeInputRef : nameInputRef).current.focus();
-      return;
-    }
+    if (!validateFields([codeField, nameField])) return;
     // Browsers start audio output only during a user gesture.
     audio.resume();
     if (!(await confirmTripSwitch({ code }))) return;
-    const { isSuccess, payload: trip } = await sendRequest({ code, displayName });
+    const { isSuccess, payload: trip } = await sendRequest({ code, displayName: nameField.value });
     if (isSuccess) onJoined(trip);
   };
 
@@ -85,21 +70,13 @@ const JoinForm = ({ initialCode = "", onJoined, onDirtyChange, children }) => {
         Join your crew
       </AppText>
       <CodeField
-        ref={codeInputRef}
-        value={code}
-        onChange={changeCode}
-        errorText={refusalText ?? fieldErrors.code}
+        {...codeField.inputProps}
+        onChangeText={changeCode}
+        errorText={refusalText ?? codeField.inputProps.errorText}
         enterKeyHint="next"
-        onSubmitEditing={() => nameInputRef.current.focus()}
+        onSubmitEditing={nameField.focus}
       />
-      <DisplayNameField
-        ref={nameInputRef}
-        value={displayName}
-        onChangeText={changeDisplayName}
-        errorText={fieldErrors.displayName}
-        enterKeyHint="go"
-        onSubmitEditing={submitForm}
-      />
+      <DisplayNameField {...nameField.inputProps} enterKeyHint="go" onSubmitEditing={submitForm} />
       <LocationExplanation />
       <View style={styles.actions}>
         {!refusalText && <RequestError error={error} onRetry={submitForm} />}

@@ -1,0 +1,1 @@
+export { default as loadingAnimation } from "./loading.json";

@@ -1,0 +1,53 @@
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useEffect, useState } from "react";
+import { useDispatch, useSelector } from "react-redux";
+import { selectUserId } from "@redux/slices/sessionSlice";
+import { fetchAccount } from "@redux/thunks/sessionThunks";
+import { fetchTrips } from "@redux/thunks/tripThunks";
+import useRequest from "./useRequest";
+import useServices from "./useServices";
+
+/** Reloads the trips and the allowance on focus, on a pull, and after a failure once back online. */
+const useHomeRefresh = () => {
+  const dispatch = useDispatch();
+  const { network, appState } = useServices();
+  const userId = useSelector(selectUserId);
+  const { isPending, error, sendRequest } = useRequest(fetchTrips);
+  const [loadedUserId, setLoadedUserId] = useState(null);
+  const [isPulled, setIsPulled] = useState(false);
+
+  const refreshHome = useCallback(async () => {
+    dispatch(fetchAccount());
+    if ((await sendRequest()).isSuccess) setLoadedUserId(userId);
+  }, [dispatch, sendRequest, userId]);
+
+  const refreshByPull = async () => {
+    setIsPulled(true);
+    await refreshHome();
+    setIsPulled(false);
+  };
+
+  useFocusEffect(
+    useCallback(() => {
+      refreshHome();
+    }, [refreshHome]),
+  );
+
+  useEffect(() => {
+    if (!error) return undefined;
+    const unsubscribeFunctions = [network, appState].map((source) =>
+      source.subscribe((isAvailable) => isAvailable && refreshHome()),
+    );
+    return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+  }, [appState, error, network, refreshHome]);
+
+  return {
+    isFirstLoadPending: isPending && userId !== null && loadedUserId !== userId,
+    // Without a session, the error is the revoked token, which a toast has reported.
+    error: userId === null ? null : error,
+    isPulled,
+    refreshByPull,
+  };
+};
+
+export default useHomeRefresh;
