@@ -1,0 +1,84 @@
+import { useContext, useEffect, useRef, useState } from "react";
+import { wrapLongitude } from "@common/mercator";
+import useReducedMotion from "@hooks/useReducedMotion";
+import { offsetPosition } from "@utils/map/camera";
+import MapOverlayContext from "./MapOverlayContext";
+
+/** Shorter than the least interval between two fixes of a member. */
+export const GLIDE_DURATION_MS = 800;
+const LINE_WIDTH = 2;
+
+const easeOut = (progress) => 1 - (1 - progress) ** 2;
+
+const interpolatePosition = (from, to, fraction) => ({
+  lat: from.lat + (to.lat - from.lat) * fraction,
+  lon: wrapLongitude(from.lon + (wrapLongitude(to.lon, from.lon) - from.lon) * fraction),
+});
+
+/**
+ * A marker that glides to `position` without rendering. With an offset, in points at `offsetZoom`, it
+ * is drawn beside `position`, to which a line of `lineColor` leads. Other props go to the adapter's
+ * Marker.
+ */
+const MapMarker = ({
+  position,
+  offsetX = 0,
+  offsetY = 0,
+  offsetZoom,
+  lineColor,
+  ...markerProps
+}) => {
+  const { Marker, Line } = useContext(MapOverlayContext);
+  const isReducedMotion = useReducedMotion();
+  const markerRef = useRef(null);
+  const lineRef = useRef(null);
+  const { lat, lon } = position;
+  const isDisplaced = offsetX !== 0 || offsetY !== 0;
+  const { lat: markerLat, lon: markerLon } = isDisplaced
+    ? offsetPosition(position, { x: offsetX, y: offsetY }, offsetZoom)
+    : position;
+  const [initialPosition] = useState({ lat: markerLat, lon: markerLon });
+  const drawnPositionsRef = useRef([{ lat, lon }, initialPosition]);
+
+  useEffect(() => {
+    const origins = drawnPositionsRef.current;
+    const targets = [
+      { lat, lon },
+      { lat: markerLat, lon: markerLon },
+    ];
+    const isAtTarget = (origin, index) =>
+      origin.lat === targets[index].lat && origin.lon === targets[index].lon;
+    if (origins.every(isAtTarget)) return undefined;
+
+    const startTime = performance.now();
+    let frameId;
+    const drawFrame = () => {
+      const progress = isReducedMotion ? 1 : (performance.now() - startTime) / GLIDE_DURATION_MS;
+      const positions = targets.map((target, index) =>
+        progress < 1 ? interpolatePosition(origins[index], target, easeOut(progress)) : target,
+      );
+      drawnPositionsRef.current = positions;
+      markerRef.current?.setPosition(positions[1]);
+      lineRef.current?.setPositions(positions);
+      if (progress < 1) frameId = requestAnimationFrame(drawFrame);
+    };
+    drawFrame();
+    return () => cancelAnimationFrame(frameId);
+  }, [isReducedMotion, lat, lon, markerLat, markerLon]);
+
+  return (
+    <>
+      <Marker ref={markerRef} initialPosition={initialPosition} {...markerProps} />
+      {isDisplaced && (
+        <Line
+          ref={lineRef}
+          initialPositions={drawnPositionsRef.current}
+          color={lineColor}
+          width={LINE_WIDTH}
+        />
+      )}
+    </>
+  );
+};
+
+export default MapMarker;
