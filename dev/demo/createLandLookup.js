@@ -6,18 +6,22 @@ import { MAX_TILE_ZOOM } from "../../server/geodata/geodataSchema.js";
 
 const TILE_SIZE = getWorldSize(0);
 
-/** Applies the even-odd rule to closed `rings`. */
+/** Applies the nonzero winding rule to closed `rings`, as the canvas that draws them does. */
 const isInsideRings = (x, y, rings) => {
-  let isInside = false;
+  let windingNumber = 0;
   for (const ring of rings) {
     for (let index = 1; index < ring.length; index += 1) {
       const [start, end] = [ring[index - 1], ring[index]];
-      if (start.y > y === end.y > y) continue;
-      if (x < start.x + ((y - start.y) * (end.x - start.x)) / (end.y - start.y))
-        isInside = !isInside;
+      const direction = Number(end.y > y) - Number(start.y > y);
+      if (
+        direction !== 0 &&
+        x < start.x + ((y - start.y) * (end.x - start.x)) / (end.y - start.y)
+      ) {
+        windingNumber += direction;
+      }
     }
   }
-  return isInside;
+  return windingNumber !== 0;
 };
 
 /** Returns `isOnLand({lat, lon})`, which reads the basemap's tiles from `openGeodata`'s result. */

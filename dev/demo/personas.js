@@ -2,7 +2,7 @@
 export const Clip = Object.freeze({ TRAFFIC: 0, PARKING: 1, FUEL: 2, COPY_THAT: 3, VIEW: 4 });
 
 // prettier-ignore
-const MILLER_AVENUE = [[37.8815, -122.5243], [37.8912, -122.5302], [37.8975, -122.5352], [37.9025, -122.5425]];
+const MILLER_AVENUE = [[37.8815, -122.5258], [37.8912, -122.5302], [37.8975, -122.5352], [37.9025, -122.5425]];
 // prettier-ignore
 const BLITHEDALE_AVENUE = [[37.9031, -122.5156], [37.9038, -122.5262], [37.9032, -122.5345], [37.9052, -122.5402]];
 
@@ -17,7 +17,8 @@ export const PERSONAS = [
     speedMps: 19,
     waypoints: [
       [37.8335, -122.4835], [37.8415, -122.4852], [37.8488, -122.4893], [37.8556, -122.4948],
-      [37.8631, -122.5021], [37.8701, -122.5092], [37.8762, -122.5181], ...MILLER_AVENUE,
+      [37.8631, -122.5021], [37.8701, -122.5092], [37.8762, -122.5181], [37.8792, -122.5245],
+      ...MILLER_AVENUE,
     ],
     cues: [
       { atS: 1, text: "Just over the bridge 🌉 Slow traffic ahead, keep left" },
@@ -41,21 +42,20 @@ export const PERSONAS = [
     name: "Lena",
     speedMps: 26,
     waypoints: [
-      [37.9735, -122.5225], [37.9625, -122.5112], [37.9512, -122.5128], [37.9452, -122.5168],
-      [37.9355, -122.5172], [37.9255, -122.5138], [37.9142, -122.5131], ...BLITHEDALE_AVENUE,
+      [37.9746, -122.5617], [37.9628, -122.5552], [37.9538, -122.5452], [37.9452, -122.5232],
+      [37.9355, -122.5182], [37.9255, -122.5148], [37.9142, -122.5131], ...BLITHEDALE_AVENUE,
     ],
     cues: [
-      { atS: 2, text: "Leaving San Rafael now, the 101 is clear" },
+      { atS: 2, text: "Leaving San Anselmo now, the road is clear" },
       { atS: 42, clipIndex: Clip.FUEL },
     ],
     arrivalText: "Parked right next to Tom",
   },
   {
     name: "Max",
-    speedMps: 11,
+    speedMps: 18,
     waypoints: [
-      [37.8765, -122.4602], [37.8835, -122.4702], [37.8912, -122.4808], [37.8982, -122.4905],
-      [37.9012, -122.5022], ...BLITHEDALE_AVENUE,
+      [37.8935, -122.4785], [37.8992, -122.4895], [37.9018, -122.5022], ...BLITHEDALE_AVENUE,
     ],
     cues: [
       { atS: 48, text: "Full tank here. Just off the ferry in Tiburon ⛴️" },

@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 import metrics from "@assets/metrics";
 import useServerTime from "@hooks/useServerTime";
-import { selectMember } from "@redux/selectors/memberSelectors";
+import { selectCrewMember } from "@redux/selectors/crewSelectors";
 import { selectSpeakerId } from "@redux/slices/voiceSlice";
 import Touchable from "../Touchable";
 import { selectRowCaption } from "./captionSelectors";
@@ -15,7 +15,7 @@ const AGE_UPDATE_INTERVAL_MS = 5000;
 /** Selects its caption as text, so a fix re-renders it only when that text changes. */
 const CrewRow = ({ tripId, userId, onSelectMember }) => {
   const serverTime = useServerTime(AGE_UPDATE_INTERVAL_MS);
-  const member = useSelector((state) => selectMember(state, tripId, userId));
+  const member = useSelector((state) => selectCrewMember(state, tripId, userId));
   const isSpeaking = useSelector((state) => selectSpeakerId(state) === userId);
   const caption = useSelector((state) => selectRowCaption(state, tripId, userId, serverTime));
   if (!member) return null;

@@ -6,8 +6,10 @@ import { useDispatch, useSelector } from "react-redux";
 import palette from "@assets/palette";
 import usePermissionHelp from "@hooks/usePermissionHelp";
 import useServices from "@hooks/useServices";
+import { selectIsSocketLive } from "@redux/slices/connectionSlice";
 import {
   locationPauseChanged,
+  selectIsEnabledOnServer,
   selectIsLocationPaused,
   selectIsWatchStalled,
   selectLocationPermission,
@@ -15,7 +17,10 @@ import {
 import AppText from "../AppText";
 import Button from "../Button";
 
-const HIDDEN_DESCRIPTION = "Your crew can't see you.";
+const selectHiddenDescription = (state, tripId) =>
+  selectIsEnabledOnServer(state, tripId) && !selectIsSocketLive(state, tripId)
+    ? "Your last position is removed once you're back online."
+    : "Your crew can't see you.";
 
 const selectSharingState = (state, tripId) => {
   if (selectIsLocationPaused(state, tripId)) return "paused";
@@ -28,12 +33,13 @@ const LocationNotice = ({ tripId, style }) => {
   const { permissions } = useServices();
   const openPermissionHelp = usePermissionHelp();
   const sharingState = useSelector((state) => selectSharingState(state, tripId));
+  const hiddenDescription = useSelector((state) => selectHiddenDescription(state, tripId));
 
   const notice = {
     paused: {
       icon: MapPinOff,
       title: "Location paused",
-      description: HIDDEN_DESCRIPTION,
+      description: hiddenDescription,
       action: {
         title: "Resume",
         onPress: () => dispatch(locationPauseChanged({ tripId, isPaused: false })),
@@ -42,7 +48,7 @@ const LocationNotice = ({ tripId, style }) => {
     denied: {
       icon: MapPinOff,
       title: "Location off",
-      description: HIDDEN_DESCRIPTION,
+      description: hiddenDescription,
       action: {
         title: permissions.openSettings ? "Settings" : "Turn on",
         onPress: () => openPermissionHelp("location"),

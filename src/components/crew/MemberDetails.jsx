@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 import metrics from "@assets/metrics";
 import useMemberModeration from "@hooks/useMemberModeration";
-import { selectMember } from "@redux/selectors/memberSelectors";
+import { selectCrewMember } from "@redux/selectors/crewSelectors";
 import { selectIsTripOwner } from "@redux/selectors/tripSelectors";
 import { selectUserId } from "@redux/slices/sessionSlice";
 import Button from "../Button";
@@ -14,7 +14,7 @@ import RouteButtons from "./RouteButtons";
 
 /** The member sheet's content. It calls `onClose` when the member leaves, and before a dialog. */
 const MemberDetails = ({ tripId, userId, onClose }) => {
-  const member = useSelector((state) => selectMember(state, tripId, userId));
+  const member = useSelector((state) => selectCrewMember(state, tripId, userId));
   const caption = useSelector((state) => selectSheetCaption(state, tripId, userId));
   const isOwnMember = useSelector((state) => selectUserId(state) === userId);
   const isTripOwner = useSelector((state) => selectIsTripOwner(state, tripId));

@@ -1,6 +1,9 @@
 import { MemberStatus } from "@common/protocol";
-import { selectMemberDistanceM, selectRemainingDistanceM } from "@redux/selectors/crewSelectors";
-import { selectMember } from "@redux/selectors/memberSelectors";
+import {
+  selectCrewMember,
+  selectMemberDistanceM,
+  selectRemainingDistanceM,
+} from "@redux/selectors/crewSelectors";
 import { selectTrip } from "@redux/selectors/tripSelectors";
 import { selectFix } from "@redux/slices/locationSlice";
 import { selectUserId } from "@redux/slices/sessionSlice";
@@ -44,7 +47,7 @@ const describePosition = (state, tripId, member, serverTime) => {
 
 /** Returns a crew row's second line, such as "16 km away · spoke 2 min ago". */
 export const selectRowCaption = (state, tripId, userId, serverTime) => {
-  const member = selectMember(state, tripId, userId);
+  const member = selectCrewMember(state, tripId, userId);
   if (!member) return "";
   if (userId === selectSpeakerId(state)) return "Speaking…";
   return joinParts(
@@ -56,7 +59,7 @@ export const selectRowCaption = (state, tripId, userId, serverTime) => {
 
 /** Returns the member sheet's second line, such as "14 km from Mill Valley". */
 export const selectSheetCaption = (state, tripId, userId) => {
-  const member = selectMember(state, tripId, userId);
+  const member = selectCrewMember(state, tripId, userId);
   if (!member) return "";
   return joinParts(
     member,

@@ -10,11 +10,11 @@ import {
   fixesCleared,
   localFixObtained,
   locationPermissionChanged,
+  selectIsEnabledOnServer,
   selectIsLocationPermissionPending,
   selectIsSharingLocation,
   selectIsWatchStalled,
   selectLocationPermission,
-  selectSharingByTripId,
   serverSharingChanged,
   watchStalled,
   watchStopped,
@@ -67,7 +67,7 @@ const registerReporterListeners = ({ dispatch, getState, services, observe, onDi
 
   const sendFix = (tripId, event) => {
     const isWritten = socketPool.send(tripId, event);
-    if (isWritten && !selectSharingByTripId(getState())[tripId]?.isEnabledOnServer) {
+    if (isWritten && !selectIsEnabledOnServer(getState(), tripId)) {
       dispatch(serverSharingChanged({ tripId, isEnabledOnServer: true }));
     }
     return isWritten;

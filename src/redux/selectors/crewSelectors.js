@@ -1,9 +1,14 @@
 import { createSelector } from "@reduxjs/toolkit";
 import { getDistance } from "geolib";
-import { selectFix } from "../slices/locationSlice";
+import { selectFix, selectIsLocationOff } from "../slices/locationSlice";
 import { selectUserId } from "../slices/sessionSlice";
 import { selectSpeakerId } from "../slices/voiceSlice";
-import { selectActiveMembers, selectMemberNamesById, selectMembers } from "./memberSelectors";
+import {
+  selectActiveMembers,
+  selectMember,
+  selectMemberNamesById,
+  selectMembers,
+} from "./memberSelectors";
 import { selectTrip } from "./tripSelectors";
 
 const nameCollator = new Intl.Collator(undefined, { numeric: true });
@@ -25,6 +30,15 @@ export const selectSortedCrewIds = createSelector(
 /** Empty for everyone but the owner, who alone receives the state "blocked". */
 export const selectBlockedMemberIds = createSelector([selectMembers], (members) =>
   members.filter(({ state }) => state === "blocked").map(({ userId }) => userId),
+);
+
+const selectIsOwnLocationOff = (state, tripId, userId) =>
+  userId === selectUserId(state) && selectIsLocationOff(state, tripId);
+
+/** Like `selectMember`, but the user's own pause or denial applies before the server confirms it. */
+export const selectCrewMember = createSelector(
+  [selectMember, selectIsOwnLocationOff],
+  (member, isOff) => member && { ...member, locationEnabled: member.locationEnabled && !isOff },
 );
 
 const measureDistanceM = (from, to) => (from && to ? getDistance(from, to) : null);

@@ -106,6 +106,8 @@ const locationSlice = createSlice({
     selectIsWatchStalled: (state) => state.isWatchStalled,
     selectSharingByTripId: (state) => state.sharingByTripId,
     selectIsLocationPaused: (state, tripId) => state.sharingByTripId[tripId]?.isPaused ?? false,
+    selectIsEnabledOnServer: (state, tripId) =>
+      state.sharingByTripId[tripId]?.isEnabledOnServer ?? false,
   },
 });
 
@@ -125,6 +127,7 @@ export const {
   selectIsWatchStalled,
   selectSharingByTripId,
   selectIsLocationPaused,
+  selectIsEnabledOnServer,
 } = locationSlice.selectors;
 
 /** Whether there is a live trip in which the user has not paused their location. */
