@@ -1,0 +1,30 @@
+import path from "node:path";
+import { defineConfig } from "@playwright/test";
+import findChromium from "./test/e2e/support/findChromium.js";
+
+const supportDirectory = path.join(import.meta.dirname, "test/e2e/support");
+
+export default defineConfig({
+  testDir: "test/e2e",
+  testMatch: "*.spec.js",
+  globalSetup: path.join(supportDirectory, "buildPages.js"),
+  forbidOnly: Boolean(process.env.CI),
+  fullyParallel: true,
+  workers: 2,
+  reporter: "list",
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  use: {
+    actionTimeout: 20_000,
+    screenshot: "only-on-failure",
+    launchOptions: {
+      executablePath: findChromium(process.env),
+      args: [
+        "--disable-gpu",
+        "--disable-quic",
+        "--use-fake-device-for-media-stream",
+        `--use-file-for-fake-audio-capture=${path.join(supportDirectory, "speech.wav")}`,
+      ],
+    },
+  },
+});

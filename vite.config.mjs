@@ -1,0 +1,13 @@
+import path from "node:path";
+import { defineConfig, mergeConfig } from "vite";
+import { compression } from "vite-plugin-compression2";
+import createBaseConfig from "./vite.base.config.mjs";
+
+/** Builds the browser join page. */
+export default defineConfig(({ mode }) =>
+  mergeConfig(createBaseConfig(mode), {
+    root: path.join(import.meta.dirname, "web"),
+    plugins: [compression({ algorithms: ["brotliCompress", "gzip"], include: /\.(css|js|wasm)$/ })],
+    build: { outDir: path.join(import.meta.dirname, "dist/web") },
+  }),
+);

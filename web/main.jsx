@@ -1,0 +1,32 @@
+import { createRoot } from "react-dom/client";
+import AppProviders from "@components/layout/AppProviders";
+import createAppStore from "@redux/createAppStore";
+import InactiveTabView from "./components/InactiveTabView";
+import createTabLock from "./createTabLock";
+import fitToVisualViewport from "./fitToVisualViewport";
+import JoinPage from "./JoinPage";
+import createBrowserServices from "./platform/createBrowserServices";
+
+const services = createBrowserServices("roamcall");
+const rootElement = document.getElementById("root");
+const root = createRoot(rootElement);
+let store = null;
+
+const tabLock = createTabLock({
+  onAcquired() {
+    // A new store reads whatever the previously active tab has written.
+    store = createAppStore(services);
+    root.render(
+      <AppProviders services={services} store={store}>
+        <JoinPage />
+      </AppProviders>,
+    );
+  },
+  onLost() {
+    store.dispose();
+    root.render(<InactiveTabView onActivate={tabLock.acquire} />);
+  },
+});
+
+fitToVisualViewport(rootElement);
+tabLock.acquire();

@@ -1,0 +1,5 @@
+const clipboard = {
+  copyText: async (text) => navigator.clipboard.writeText(text),
+};
+
+export default clipboard;
