@@ -6,6 +6,7 @@ import useOverlay from "./useOverlay";
 
 /** Leaflet adds a marker's vertical pixel position to its z-index offset. */
 const Z_INDEX_STEP = 10_000;
+const ICON_SIZE = [metrics.minTargetSize, metrics.minTargetSize];
 
 const applyLatLngs = (marker, [latLng]) => marker.setLatLng(latLng);
 
@@ -13,7 +14,7 @@ const createMarker = (anchorY, isInteractive) => {
   const content = document.createElement("div");
   content.style.marginTop = `${metrics.minTargetSize / 2 - anchorY}px`;
   const marker = L.marker([0, 0], {
-    icon: L.divIcon({ html: content, className: "map-marker", iconSize: metrics.minTargetSize }),
+    icon: L.divIcon({ html: content, className: "map-marker", iconSize: ICON_SIZE }),
     interactive: isInteractive,
     keyboard: isInteractive,
   });
