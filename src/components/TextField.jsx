@@ -29,7 +29,7 @@ const TextField = ({
   return (
     <View style={[styles.field, style]}>
       <AppText variant="label">{label}</AppText>
-      <View style={[styles.box, isFocused && styles.focused, errorText && styles.invalid]}>
+      <View style={[styles.box, errorText && styles.invalid, isFocused && styles.focused]}>
         {Icon && <Icon size={20} color={palette.primary} />}
         <TextInput
           aria-label={label}
@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
     backgroundColor: palette.secondarySurface,
   },
   focused: { borderColor: palette.primary },
-  invalid: { borderColor: palette.danger },
+  invalid: { borderColor: palette.danger, backgroundColor: palette.dangerSurface },
   input: {
     flex: 1,
     minWidth: 0,

@@ -1,6 +1,7 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, useEffect, useState } from "react";
+import { useCallback, useEffect, useEffectEvent, useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
+import { selectIsLiveTripConnected } from "@redux/selectors/tripSelectors";
 import { selectUserId } from "@redux/slices/sessionSlice";
 import { fetchAccount } from "@redux/thunks/sessionThunks";
 import { fetchTrips } from "@redux/thunks/tripThunks";
@@ -12,6 +13,7 @@ const useHomeRefresh = () => {
   const dispatch = useDispatch();
   const { network, appState } = useServices();
   const userId = useSelector(selectUserId);
+  const isConnected = useSelector(selectIsLiveTripConnected);
   const { isPending, error, sendRequest } = useRequest(fetchTrips);
   const [loadedUserId, setLoadedUserId] = useState(null);
   const [isPulled, setIsPulled] = useState(false);
@@ -33,13 +35,13 @@ const useHomeRefresh = () => {
     }, [refreshHome]),
   );
 
-  useEffect(() => {
-    if (!error) return undefined;
-    const unsubscribeFunctions = [network, appState].map((source) =>
-      source.subscribe((isAvailable) => isAvailable && refreshHome()),
-    );
-    return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
-  }, [appState, error, network, refreshHome]);
+  const retryIfAvailable = useEffectEvent((isAvailable) => {
+    if (isAvailable && error) refreshHome();
+  });
+
+  useEffect(() => retryIfAvailable(isConnected), [isConnected]);
+  useEffect(() => network.subscribe((isOnline) => retryIfAvailable(isOnline)), [network]);
+  useEffect(() => appState.subscribe((isActive) => retryIfAvailable(isActive)), [appState]);
 
   return {
     isFirstLoadPending: isPending && userId !== null && loadedUserId !== userId,

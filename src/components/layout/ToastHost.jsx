@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
@@ -22,14 +22,16 @@ const toastConfig = {
 /** Shows each toast dispatched with `displayToast`. */
 const ToastHost = () => {
   const toast = useSelector(selectLatestToast);
+  // On Android the store outlives the React tree, so a toast can be long past at mount.
+  const [toastAtMount] = useState(toast);
   const insets = useSafeAreaInsets();
   const isReducedMotion = useReducedMotion();
 
   useEffect(() => {
-    if (!toast) return;
+    if (toast === toastAtMount) return;
     Toast.show({ props: toast });
     AccessibilityInfo.announceForAccessibility(toast.text);
-  }, [toast]);
+  }, [toast, toastAtMount]);
 
   return (
     <Toast

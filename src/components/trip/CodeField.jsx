@@ -28,8 +28,8 @@ const CodeField = ({ value, onChangeText, errorText, ...inputProps }) => {
               key={index}
               style={[
                 styles.box,
-                index === activeIndex && styles.active,
                 errorText && styles.invalid,
+                index === activeIndex && styles.active,
               ]}
             >
               <AppText variant="display" maxFontSizeMultiplier={1.3}>
@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
     backgroundColor: palette.secondarySurface,
   },
   active: { borderColor: palette.primary },
-  invalid: { borderColor: palette.danger },
+  invalid: { borderColor: palette.danger, backgroundColor: palette.dangerSurface },
   input: {
     padding: 0,
     // Android treats "transparent", which is the integer 0, as an unset color.

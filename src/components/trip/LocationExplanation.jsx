@@ -6,16 +6,22 @@ import { selectLocationPermission } from "@redux/slices/locationSlice";
 import AppText from "../AppText";
 import IconCircle from "../IconCircle";
 
+const PRIVACY_TEXT = "Only this crew sees it, and only until you leave or the trip ends.";
+const TEXTS_BY_PERMISSION = {
+  prompt: `Next we'll ask for your location. ${PRIVACY_TEXT}`,
+  granted: `You'll share your location. ${PRIVACY_TEXT}`,
+  denied: `Allow your location to appear on the map. ${PRIVACY_TEXT}`,
+};
+
 /** Precedes the system's location prompt, which appears when a trip becomes live. */
 const LocationExplanation = () => {
-  const isGranted = useSelector(selectLocationPermission) === "granted";
+  const permission = useSelector(selectLocationPermission) ?? "prompt";
 
   return (
     <View style={styles.row}>
       <IconCircle icon={MapPin} />
       <AppText variant="small" color={palette.textMuted} style={styles.text}>
-        {isGranted ? "You'll share your location." : "Next we'll ask for your location."} Only this
-        crew sees it, and only until you leave or the trip ends.
+        {TEXTS_BY_PERMISSION[permission]}
       </AppText>
     </View>
   );

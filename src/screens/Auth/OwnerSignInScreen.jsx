@@ -34,7 +34,7 @@ const OwnerSignInScreen = ({ navigation }) => {
         </>
       }
     >
-      <SignInIllustration />
+      <SignInIllustration style={styles.illustration} />
       <View style={styles.text}>
         <AppText role="heading" variant="display">
           See your crew.{"\n"}Talk to your crew.
@@ -55,6 +55,7 @@ export default OwnerSignInScreen;
 
 const styles = StyleSheet.create({
   content: { gap: 24, paddingBottom: 0 },
+  illustration: { marginTop: "auto" },
   text: { gap: 10 },
   note: { marginTop: "auto", textAlign: "center" },
 });

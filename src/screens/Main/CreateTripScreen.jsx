@@ -59,7 +59,7 @@ const CreateTripScreen = ({ navigation }) => {
     >
       <TextField
         label="Trip name"
-        placeholder="Coast weekend"
+        placeholder="e.g. Coast weekend"
         characterLimit={MAX_TRIP_NAME_LENGTH}
         autoComplete="off"
         enterKeyHint={needsDisplayName ? "next" : "done"}
