@@ -1,6 +1,17 @@
 import { createAction, createAsyncThunk } from "@reduxjs/toolkit";
 import { SecureStorageKey, StorageKey } from "@utils/storageKeyNames";
 
+/** Returns `[[key, value]]`, or `[]` if `json` is corrupt, so that one entry cannot block a launch. */
+const parseEntry = ([key, json], crashReporter) => {
+  try {
+    return [[key, JSON.parse(json)]];
+  } catch {
+    // The SyntaxError quotes the stored text.
+    crashReporter.captureException(new Error(`Storage entry ${key} is not valid JSON`));
+    return [];
+  }
+};
+
 /**
  * Reads device storage once, at launch. The payload is `{entries, token}`, where `entries` maps each
  * storage key to its parsed value.
@@ -8,18 +19,20 @@ import { SecureStorageKey, StorageKey } from "@utils/storageKeyNames";
 export const restoreStoredState = createAsyncThunk(
   "app/restoreStoredState",
   async (_, { extra }) => {
-    const { storage, secureStorage } = extra;
+    const { storage, secureStorage, crashReporter } = extra;
     const [jsonByKey, token] = await Promise.all([
       storage.getAllKeys().then((keys) => storage.getMany(keys)),
       secureStorage.getItem(SecureStorageKey.TOKEN),
     ]);
+    const entries = Object.fromEntries(
+      Object.entries(jsonByKey)
+        // `json` is null if another tab removed the key between the two reads.
+        .filter(([, json]) => json !== null)
+        .flatMap((entry) => parseEntry(entry, crashReporter)),
+    );
     // The iOS keychain outlives an uninstall, and a restored backup has cached data but no token.
-    const hasSession = Boolean(token && jsonByKey[StorageKey.SESSION]);
-    const entries = Object.entries(jsonByKey)
-      // `json` is null if another tab removed the key between the two reads.
-      .filter(([key, json]) => json !== null && (hasSession || key === StorageKey.SETTINGS))
-      .map(([key, json]) => [key, JSON.parse(json)]);
-    return { entries: Object.fromEntries(entries), token: hasSession ? token : null };
+    if (token && entries[StorageKey.SESSION]) return { entries, token };
+    return { entries: { [StorageKey.SETTINGS]: entries[StorageKey.SETTINGS] }, token: null };
   },
 );
 

@@ -1,7 +1,6 @@
 import { shallowEqual } from "react-redux";
 import { ErrorCode } from "@common/protocol";
-import { getBackoffDelayMs } from "@realtime/backoff";
-import Deadline from "@realtime/Deadline";
+import TripTaskRunner from "@realtime/TripTaskRunner";
 import { resyncRequested, tripDiscarded } from "../lifecycleActions";
 import { selectHasPendingMessages } from "../selectors/chatSelectors";
 import { selectTripRecordsById } from "../selectors/tripSelectors";
@@ -15,15 +14,9 @@ const selectSendableLeaveTripIds = (state) =>
 
 /** Sends each stored Leave once its trip's outbox has drained, and retries until it is accepted. */
 const registerLeaveListeners = ({ dispatch, getState, services, onAction, observe, onDispose }) => {
-  const retryDeadline = new Deadline();
-  let failureCount = 0;
-  let isSending = false;
-  let isDisposed = false;
-
-  // Runs in the membership queue, so a join that finishes first cancels the Leave.
-  const sendNextLeave = async () => {
-    const [tripId] = selectSendableLeaveTripIds(getState());
-    if (!tripId) return;
+  const sendLeave = async (tripId) => {
+    // A join that was earlier in the membership queue has cancelled the Leave.
+    if (!selectSendableLeaveTripIds(getState()).includes(tripId)) return;
     try {
       await services.api.leaveTrip(tripId);
     } catch (error) {
@@ -31,29 +24,13 @@ const registerLeaveListeners = ({ dispatch, getState, services, onAction, observ
     }
     dispatch(tripDiscarded({ tripId }));
   };
+  const taskRunner = new TripTaskRunner((tripId) =>
+    services.enqueueMembershipChange(() => sendLeave(tripId)),
+  );
 
-  const sendStoredLeaves = async () => {
-    if (isSending) return;
-    isSending = true;
-    retryDeadline.cancel();
-    try {
-      while (!isDisposed && selectSendableLeaveTripIds(getState()).length > 0) {
-        await services.enqueueMembershipChange(sendNextLeave);
-      }
-      failureCount = 0;
-    } catch {
-      if (!isDisposed) retryDeadline.start(getBackoffDelayMs(failureCount), sendStoredLeaves);
-      failureCount += 1;
-    }
-    isSending = false;
-  };
-
-  observe(selectSendableLeaveTripIds, sendStoredLeaves, shallowEqual);
-  onAction(resyncRequested, sendStoredLeaves);
-  onDispose(() => {
-    isDisposed = true;
-    retryDeadline.cancel();
-  });
+  observe(selectSendableLeaveTripIds, (tripIds) => taskRunner.setTripIds(tripIds), shallowEqual);
+  onAction(resyncRequested, () => taskRunner.runWithoutBackoff());
+  onDispose(() => taskRunner.dispose());
 };
 
 export default registerLeaveListeners;

@@ -2,13 +2,7 @@ import { createAsyncThunk } from "@reduxjs/toolkit";
 import { ErrorCode } from "@common/protocol";
 import { SecureStorageKey, StorageKey } from "@utils/storageKeyNames";
 import { sessionCleared } from "../lifecycleActions";
-import {
-  selectIsSignedIn,
-  selectToken,
-  selectUserId,
-  sessionStarted,
-  userUpdated,
-} from "../slices/sessionSlice";
+import { selectIsSignedIn, selectToken, sessionStarted, userUpdated } from "../slices/sessionSlice";
 
 const DEVICE_KEY_BYTE_COUNT = 32;
 
@@ -39,9 +33,10 @@ export const clearSession = () => async (dispatch, getState, services) => {
 /** Adopts the `token` and `user` of a sign-in or join response. */
 export const startSession =
   ({ token, user, isSignIn }) =>
-  async (dispatch, getState, { secureStorage }) => {
-    const previousUserId = selectUserId(getState());
-    if (previousUserId && previousUserId !== user.id) await dispatch(clearSession());
+  async (dispatch, getState, { storage, secureStorage }) => {
+    // A backup restored on a new phone holds another user's data, which the store has not loaded.
+    const storedAccountJson = await storage.getItem(StorageKey.SESSION);
+    if (storedAccountJson && !storedAccountJson.includes(user.id)) await dispatch(clearSession());
     await secureStorage.setItem(SecureStorageKey.TOKEN, token);
     dispatch(sessionStarted({ token, user, isSignedIn: isSignIn || selectIsSignedIn(getState()) }));
   };
