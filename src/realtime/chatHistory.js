@@ -46,8 +46,8 @@ export const applyLatestPage = (history, { messages, hasMore }) => {
 
 /** Applies a `chat.message` event, which follows its socket's snapshot without a gap. */
 export const applyLiveMessage = (history, message) => {
-  // The reply to a duplicate is already loaded, or belongs to an older page that is not.
-  if (message.seq <= history.lastContiguousSeq) return history;
+  // The reply to a duplicate can belong to an older page, and would then hide the rest of that page.
+  if (history.hasOlderMessages && message.seq < getOlderPageCursor(history)) return history;
   return joinAdjacentRanges({
     ...history,
     messages:
@@ -60,7 +60,7 @@ export const applyLiveMessage = (history, message) => {
 
 /** Applies the page above `afterSeq`. `targetSeq` was the history's `latestSeq` at the request. */
 export const applyMissedPage = (history, { afterSeq, targetSeq, messages, hasMore }) => {
-  if (afterSeq > history.lastContiguousSeq) return history;
+  if (afterSeq !== history.lastContiguousSeq) return history;
   // Later messages come from the socket, after the event that introduces their author.
   const throughSeq = Math.min(
     hasMore ? messages.at(-1).seq : Infinity,
@@ -73,7 +73,7 @@ export const applyMissedPage = (history, { afterSeq, targetSeq, messages, hasMor
       history.messages,
       messages.filter(({ seq }) => seq <= throughSeq),
     ),
-    lastContiguousSeq: Math.max(history.lastContiguousSeq, throughSeq),
+    lastContiguousSeq: throughSeq,
   });
 };
 

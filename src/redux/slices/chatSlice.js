@@ -10,7 +10,7 @@ import { StoragePrefix } from "@utils/storageKeyNames";
 import { restoreStoredState, sessionCleared, tripDiscarded } from "../lifecycleActions";
 import { readStoredRecords } from "../persistence";
 import { chatMessageReceived, memberRemovalReceived, snapshotReceived } from "../serverEvents";
-import { tripListLoaded } from "./tripsSlice";
+import { tripListLoaded, tripLoaded } from "./tripsSlice";
 
 export const DeliveryState = Object.freeze({ PENDING: "pending", SENT: "sent", FAILED: "failed" });
 
@@ -148,8 +148,15 @@ const chatSlice = createSlice({
         updateHistory(state, tripId, removeMessages, (message) => message.userId === userId);
       })
       .addCase(tripListLoaded, (state, { payload: trips }) => {
-        for (const { id, members } of trips)
+        for (const { id, members } of trips) {
           updateHistory(state, id, removeDeletedAuthors, members);
+        }
+      })
+      .addCase(tripLoaded, (state, { payload: { trip, members } }) => {
+        // An active trip's socket can introduce an author who joined after the response was built.
+        if (members && trip.status === "closed") {
+          updateHistory(state, trip.id, removeDeletedAuthors, members);
+        }
       }),
 });
 
