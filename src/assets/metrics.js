@@ -8,8 +8,6 @@ const metrics = Object.freeze({
   talkButtonSize: 96,
   /** The width of forms, lists and sheets on tablets and desktops. */
   maxContentWidth: 480,
-  /** In a shorter window, forms omit their illustration. */
-  shortWindowHeight: 640,
   pressedOpacity: 0.65,
   /** A style object for controls that float above the map. */
   shadow: { boxShadow: "0px 2px 10px rgba(20, 24, 29, 0.18)" },

@@ -13,6 +13,8 @@ const palette = Object.freeze({
   surface: "#FFFFFF",
   surfaceMuted: "#F2F5F7",
   border: "#E3E8EC",
+  /** The track of a switch that is off, at 3:1 against `surface`. */
+  trackMuted: "#8795A1",
   textMuted: "#566877",
   info: "#1673B1",
   success: "#177A3E",

@@ -17,7 +17,7 @@ const useField = (initialValue, getError) => {
       errorText,
       onChangeText: (nextValue) => setState({ value: nextValue, errorText: null }),
     },
-    focus: () => inputRef.current.focus(),
+    focus: () => inputRef.current?.focus(),
     validate() {
       const nextErrorText = getError(value);
       setState({ value, errorText: nextErrorText });

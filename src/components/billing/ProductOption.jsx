@@ -3,18 +3,7 @@ import palette from "@assets/palette";
 import AppText from "../AppText";
 import Chip from "../Chip";
 import RadioCard from "../RadioCard";
-
-const SUBSCRIPTION_DESCRIPTION = "Unlimited trips, no time limit";
-const PRODUCT_TEXTS = {
-  pass: { title: "Single-trip pass", description: "One trip, 24 hours", period: "once" },
-  monthly: { title: "Monthly", description: SUBSCRIPTION_DESCRIPTION, period: "per month" },
-  yearly: {
-    title: "Yearly",
-    description: SUBSCRIPTION_DESCRIPTION,
-    period: "per year",
-    badge: "Best value",
-  },
-};
+import { PRODUCT_TEXTS } from "./productTexts";
 
 const ProductOption = ({ product, isSelected, onPress }) => {
   const { title, description, period, badge } = PRODUCT_TEXTS[product.kind];

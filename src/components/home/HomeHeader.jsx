@@ -6,7 +6,7 @@ import IconButton from "../IconButton";
 
 const HomeHeader = ({ onOpenSettings }) => (
   <View style={styles.header}>
-    <AppText role="heading" variant="display" maxFontSizeMultiplier={1.5}>
+    <AppText role="heading" variant="display">
       Roamcall
     </AppText>
     <IconButton icon={Settings} label="Settings" onPress={onOpenSettings} />

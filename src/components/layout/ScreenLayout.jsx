@@ -2,6 +2,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import metrics from "@assets/metrics";
 import palette from "@assets/palette";
+import useScrollOverflow from "@hooks/useScrollOverflow";
 
 /**
  * A white screen inside the safe area, with a fixed `header` and `footer`. `children` scroll inside
@@ -15,9 +16,10 @@ const ScreenLayout = ({
   ScrollComponent = ScrollView,
   contentStyle,
   children,
-  ...scrollProps
+  ...scrollComponentProps
 }) => {
   const { top, right, bottom, left } = useSafeAreaInsets();
+  const { isClippedAtTop, isClippedAtBottom, scrollProps } = useScrollOverflow();
 
   return (
     <View
@@ -26,19 +28,35 @@ const ScreenLayout = ({
         { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left },
       ]}
     >
-      {header && <View style={isScrollable && styles.column}>{header}</View>}
+      {header && (
+        <View
+          style={[isScrollable && [styles.column, styles.header], isClippedAtTop && styles.divided]}
+        >
+          {header}
+        </View>
+      )}
       {isScrollable ? (
         <ScrollComponent
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.column, styles.content, contentStyle]}
           {...scrollProps}
+          {...scrollComponentProps}
         >
           {children}
         </ScrollComponent>
       ) : (
         <View style={[styles.fill, contentStyle]}>{children}</View>
       )}
-      {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
+      {footer && (
+        <ScrollView
+          bounces={false}
+          keyboardShouldPersistTaps="handled"
+          style={[styles.column, styles.footer, isClippedAtBottom && styles.divided]}
+          contentContainerStyle={styles.footerContent}
+        >
+          {footer}
+        </ScrollView>
+      )}
     </View>
   );
 };
@@ -50,5 +68,15 @@ const styles = StyleSheet.create({
   column: { width: "100%", maxWidth: metrics.maxContentWidth, alignSelf: "center" },
   content: { flexGrow: 1, gap: metrics.gutter, padding: metrics.gutter, paddingTop: 8 },
   fill: { flex: 1 },
-  footer: { gap: 10, padding: metrics.gutter, paddingTop: 10 },
+  header: { borderBottomWidth: 1, borderColor: palette.surface },
+  // With large text, an error in the footer would otherwise leave no room for the content.
+  footer: {
+    flexGrow: 0,
+    flexShrink: 0,
+    maxHeight: "50%",
+    borderTopWidth: 1,
+    borderColor: palette.surface,
+  },
+  divided: { borderColor: palette.border },
+  footerContent: { gap: 10, padding: metrics.gutter, paddingTop: 10 },
 });

@@ -4,7 +4,7 @@ import TextField from "../TextField";
 const DisplayNameField = ({ label = "Your name", ...fieldProps }) => (
   <TextField
     label={label}
-    placeholder="What your crew calls you"
+    placeholder="Name or nickname"
     characterLimit={MAX_DISPLAY_NAME_LENGTH}
     autoCapitalize="words"
     autoComplete="given-name"

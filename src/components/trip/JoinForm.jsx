@@ -1,11 +1,12 @@
 import { useEffect, useState } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 import { JoinIllustration } from "@assets/illustrations";
 import metrics from "@assets/metrics";
 import { ErrorCode } from "@common/protocol";
 import useConfirmTripSwitch from "@hooks/useConfirmTripSwitch";
 import useField, { validateFields } from "@hooks/useField";
+import useIsShortWindow from "@hooks/useIsShortWindow";
 import useRequest from "@hooks/useRequest";
 import useServices from "@hooks/useServices";
 import { selectUser } from "@redux/slices/sessionSlice";
@@ -36,7 +37,7 @@ const JoinForm = ({ initialCode = "", onJoined, onDirtyChange, children }) => {
   const { audio } = useServices();
   const confirmTripSwitch = useConfirmTripSwitch();
   const { isPending, error, sendRequest, clearError } = useRequest(joinTrip);
-  const isShortWindow = useWindowDimensions().height < metrics.shortWindowHeight;
+  const isShortWindow = useIsShortWindow();
   // Fixed at mount, because some browsers shrink the window when the keyboard opens.
   const [hasIllustration] = useState(!isShortWindow);
   const codeField = useField(parseCodeInput(initialCode), getJoinCodeError);
@@ -59,8 +60,13 @@ const JoinForm = ({ initialCode = "", onJoined, onDirtyChange, children }) => {
     // Browsers start audio output only during a user gesture.
     audio.resume();
     if (!(await confirmTripSwitch({ code }))) return;
-    const { isSuccess, payload: trip } = await sendRequest({ code, displayName: nameField.value });
+    const {
+      isSuccess,
+      payload: trip,
+      error: requestError,
+    } = await sendRequest({ code, displayName: nameField.value });
     if (isSuccess) onJoined(trip);
+    else if (CODE_ERROR_CODES.includes(requestError?.code)) codeField.focus();
   };
 
   return (

@@ -24,7 +24,7 @@ const ModeField = ({ value, onChange }) => (
               <Icon size={28} color={palette.primary} />
               <AppText variant="bodyMedium">{label}</AppText>
               <AppText variant="caption" color={palette.textMuted} style={styles.interval}>
-                Every {intervalSeconds} s
+                Every {intervalSeconds}&nbsp;s
               </AppText>
             </View>
           </RadioCard>
@@ -40,6 +40,6 @@ const styles = StyleSheet.create({
   field: { gap: 6 },
   options: { flexDirection: "row", gap: 8 },
   option: { flex: 1 },
-  content: { alignItems: "center", gap: 1, paddingVertical: 12 },
+  content: { alignItems: "center", gap: 1, paddingHorizontal: 6, paddingVertical: 12 },
   interval: { textAlign: "center" },
 });

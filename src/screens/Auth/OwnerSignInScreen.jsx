@@ -54,8 +54,8 @@ const OwnerSignInScreen = ({ navigation }) => {
 export default OwnerSignInScreen;
 
 const styles = StyleSheet.create({
-  content: { gap: 24, paddingBottom: 0 },
+  content: { paddingTop: 0, paddingBottom: 0 },
   illustration: { marginTop: "auto" },
-  text: { gap: 10 },
+  text: { gap: 10, marginTop: 4 },
   note: { marginTop: "auto", textAlign: "center" },
 });

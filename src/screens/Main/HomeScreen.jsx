@@ -1,11 +1,10 @@
-import Plus from "lucide-react-native/icons/plus";
 import { RefreshControl, StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 import { NoTripsIllustration } from "@assets/illustrations";
-import Button from "@components/Button";
 import EmptyState from "@components/EmptyState";
 import ActiveTripCard from "@components/home/ActiveTripCard";
 import AllowanceBadges from "@components/home/AllowanceBadges";
+import HomeActions from "@components/home/HomeActions";
 import HomeHeader from "@components/home/HomeHeader";
 import PastTripCard from "@components/home/PastTripCard";
 import ScreenLayout from "@components/layout/ScreenLayout";
@@ -50,18 +49,18 @@ const HomeScreen = ({ navigation }) => {
       refreshControl={<RefreshControl refreshing={isPulled} onRefresh={refreshByPull} />}
       contentStyle={styles.content}
       footer={
-        <>
-          <Button title="Create trip" icon={Plus} onPress={startTripCreation} />
-          <Button
-            title="Join trip"
-            variant="secondary"
-            onPress={() => navigation.navigate(routeNames.JOIN)}
-          />
-        </>
+        <HomeActions
+          onCreateTrip={startTripCreation}
+          onJoinTrip={() => navigation.navigate(routeNames.JOIN)}
+        />
       }
     >
       {isSignedIn && <AllowanceBadges user={user} />}
-      <RequestError error={error} onRetry={refreshByPull} />
+      <RequestError
+        error={error}
+        onRetry={refreshByPull}
+        offlineText={!isEmpty && "No connection. Showing saved trips."}
+      />
       {renderSection("Active", activeTrips, ActiveTripCard)}
       {renderSection("Ended", pastTrips, PastTripCard)}
       {isEmpty && isFirstLoadPending && <LoadingState label="Loading your trips…" />}
@@ -79,5 +78,5 @@ const HomeScreen = ({ navigation }) => {
 export default HomeScreen;
 
 const styles = StyleSheet.create({
-  content: { gap: 20, paddingTop: 0 },
+  content: { paddingTop: 0 },
 });

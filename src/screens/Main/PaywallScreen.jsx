@@ -1,18 +1,21 @@
+import Store from "lucide-react-native/icons/store";
 import { useCallback, useEffect, useState } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useDispatch } from "react-redux";
 import { PaywallIllustration } from "@assets/illustrations";
-import metrics from "@assets/metrics";
 import palette from "@assets/palette";
 import { FREE_TRIP_COUNT } from "@common/limits";
 import AppText from "@components/AppText";
 import ProductOption from "@components/billing/ProductOption";
+import { describeCharge } from "@components/billing/productTexts";
 import Button from "@components/Button";
-import EmptyState from "@components/EmptyState";
 import ScreenHeader from "@components/layout/ScreenHeader";
 import ScreenLayout from "@components/layout/ScreenLayout";
+import ListRow from "@components/ListRow";
 import LoadingState from "@components/LoadingState";
 import RequestError from "@components/RequestError";
+import RowGroup from "@components/RowGroup";
+import useIsShortWindow from "@hooks/useIsShortWindow";
 import useRequest from "@hooks/useRequest";
 import { displayToast } from "@redux/slices/toastSlice";
 import { fetchProducts, purchaseProduct, restorePurchases } from "@redux/thunks/billingThunks";
@@ -20,13 +23,14 @@ import routeNames from "@utils/routeNames";
 
 const PaywallScreen = ({ navigation }) => {
   const dispatch = useDispatch();
-  const isShortWindow = useWindowDimensions().height < metrics.shortWindowHeight;
+  const isShortWindow = useIsShortWindow();
   const { error: productsError, sendRequest: requestProducts } = useRequest(fetchProducts);
   const purchase = useRequest(purchaseProduct);
   const restoration = useRequest(restorePurchases);
   const [products, setProducts] = useState(null);
   const [selectedKind, setSelectedKind] = useState("yearly");
   const selectedProduct = products?.find(({ kind }) => kind === selectedKind) ?? products?.[0];
+  const isStoreUnavailable = products?.length === 0;
 
   const loadProducts = useCallback(async () => {
     const { isSuccess, payload } = await requestProducts();
@@ -56,14 +60,12 @@ const PaywallScreen = ({ navigation }) => {
     else if (isSuccess) dispatch(displayToast({ text: "No purchases to restore" }));
   };
 
-  const footer = selectedProduct && (
+  const purchaseFooter = selectedProduct && (
     <>
       <RequestError error={purchase.error} onRetry={buySelectedProduct} />
       <RequestError error={restoration.error} onRetry={restoreAllowance} />
       <AppText variant="caption" color={palette.textMuted} style={styles.terms}>
-        {selectedProduct.kind === "pass"
-          ? "One payment. Nothing renews."
-          : "Renews automatically. Cancel any time."}
+        {describeCharge(selectedProduct)}
       </AppText>
       <Button
         title="Continue"
@@ -85,10 +87,16 @@ const PaywallScreen = ({ navigation }) => {
   return (
     <ScreenLayout
       header={<ScreenHeader onClose={navigation.goBack} />}
-      footer={footer}
+      footer={
+        isStoreUnavailable ? (
+          <Button title="Join trip" onPress={() => navigation.replace(routeNames.JOIN)} />
+        ) : (
+          purchaseFooter
+        )
+      }
       contentStyle={styles.content}
     >
-      {!isShortWindow && <PaywallIllustration />}
+      {(!isShortWindow || isStoreUnavailable) && <PaywallIllustration />}
       <View style={styles.text}>
         <AppText role="heading" variant={isShortWindow ? "title" : "display"}>
           Keep travelling together
@@ -97,11 +105,14 @@ const PaywallScreen = ({ navigation }) => {
       </View>
       <RequestError error={productsError} onRetry={loadProducts} />
       {!products && !productsError && <LoadingState label="Loading prices…" />}
-      {products?.length === 0 && (
-        <EmptyState
-          title="Purchases are unavailable"
-          description="You can still join any trip that someone else starts."
-        />
+      {isStoreUnavailable && (
+        <RowGroup>
+          <ListRow
+            icon={Store}
+            label="Purchases are unavailable"
+            description="You can still join any trip that someone else starts."
+          />
+        </RowGroup>
       )}
       {selectedProduct && (
         <View role="radiogroup" aria-label="Plan" style={styles.products}>
@@ -122,7 +133,7 @@ const PaywallScreen = ({ navigation }) => {
 export default PaywallScreen;
 
 const styles = StyleSheet.create({
-  content: { paddingTop: 0, paddingBottom: 0 },
+  content: { paddingTop: 0, paddingBottom: 8 },
   text: { gap: 4 },
   products: { gap: 10 },
   terms: { textAlign: "center" },

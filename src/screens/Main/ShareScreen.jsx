@@ -2,10 +2,10 @@ import { useFocusEffect } from "@react-navigation/native";
 import Copy from "lucide-react-native/icons/copy";
 import Share from "lucide-react-native/icons/share";
 import { useCallback } from "react";
-import { StyleSheet, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import { buildJoinLink } from "@common/joinCode";
 import Button from "@components/Button";
+import ButtonRow from "@components/ButtonRow";
 import ScreenHeader from "@components/layout/ScreenHeader";
 import ScreenLayout from "@components/layout/ScreenLayout";
 import InviteCard from "@components/trip/InviteCard";
@@ -65,29 +65,14 @@ const ShareScreen = ({ navigation, route }) => {
       }
     >
       <InviteCard trip={trip} link={link} />
-      <View style={styles.actions}>
-        <Button
-          title="Copy"
-          icon={Copy}
-          variant="secondary"
-          onPress={copyLink}
-          style={styles.action}
-        />
-        <Button
-          title="Share"
-          icon={Share}
-          variant="secondary"
-          onPress={shareLink}
-          style={styles.action}
-        />
-      </View>
+      <ButtonRow
+        buttons={[
+          { title: "Copy", icon: Copy, variant: "secondary", onPress: copyLink },
+          { title: "Share", icon: Share, variant: "secondary", onPress: shareLink },
+        ]}
+      />
     </ScreenLayout>
   );
 };
 
 export default ShareScreen;
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: "row", flexWrap: "wrap", gap: 10 },
-  action: { flexGrow: 1, minWidth: "45%" },
-});
