@@ -18,6 +18,8 @@ const Stack = createNativeStackNavigator();
 
 // These are not native modals, above which iOS would show neither dialogs nor toasts.
 const SHEET_OPTIONS = { animation: "slide_from_bottom" };
+// On iOS the back swipe would interrupt a map pan or a held talk button.
+const TRIP_OPTIONS = { gestureEnabled: false };
 
 const RootStack = () => {
   const isReducedMotion = useReducedMotion();
@@ -33,7 +35,7 @@ const RootStack = () => {
       <Stack.Screen name={routeNames.CREATE_TRIP} component={CreateTripScreen} />
       <Stack.Screen name={routeNames.JOIN} component={JoinScreen} />
       <Stack.Screen name={routeNames.SETTINGS} component={SettingsScreen} />
-      <Stack.Screen name={routeNames.TRIP} component={TripTabs} />
+      <Stack.Screen name={routeNames.TRIP} component={TripTabs} options={TRIP_OPTIONS} />
       <Stack.Screen name={routeNames.TRIP_DESTINATION} component={TripDestinationScreen} />
       <Stack.Screen name={routeNames.TRIP_HISTORY} component={TripHistoryScreen} />
       <Stack.Group screenOptions={isReducedMotion ? undefined : SHEET_OPTIONS}>

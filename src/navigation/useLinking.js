@@ -5,6 +5,7 @@ import { useStore } from "react-redux";
 import useOpenTrip from "@hooks/useOpenTrip";
 import useServices from "@hooks/useServices";
 import { selectLiveTrip } from "@redux/selectors/tripSelectors";
+import { settingsChanged } from "@redux/slices/settingsSlice";
 import routeNames from "@utils/routeNames";
 import parseJoinLink from "./parseJoinLink";
 
@@ -19,16 +20,24 @@ const useLinking = () => {
   const { serverUrl, notifications, crashReporter } = useServices();
   const openTrip = useOpenTrip();
 
+  const exitGloveMode = () => store.dispatch(settingsChanged({ gloveMode: false }));
+
   const openUrl = useEffectEvent((url) => {
     const code = url && parseJoinLink(url, serverUrl);
     if (!code) return;
     const liveTrip = selectLiveTrip(store.getState());
-    if (liveTrip?.code === code) openTrip(liveTrip.id);
-    else navigation.navigate(routeNames.JOIN, { code });
+    if (liveTrip?.code === code) {
+      openTrip(liveTrip.id);
+      return;
+    }
+    exitGloveMode();
+    navigation.navigate(routeNames.JOIN, { code });
   });
 
   const openChat = useEffectEvent((press) => {
-    if (press) openTrip(press.tripId, routeNames.TRIP_CHAT);
+    if (!press) return;
+    exitGloveMode();
+    openTrip(press.tripId, routeNames.TRIP_CHAT);
   });
 
   useEffect(() => {
