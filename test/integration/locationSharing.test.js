@@ -13,7 +13,9 @@ import {
 } from "@redux/slices/locationSlice";
 import { selectUserId } from "@redux/slices/sessionSlice";
 import { leaveRequested, liveTripSelected } from "@redux/slices/tripsSlice";
-import { signOut } from "@redux/thunks/sessionThunks";
+import { sendMessage } from "@redux/thunks/chatOutboxThunks";
+import { deleteAccount, signIn, signOut } from "@redux/thunks/sessionThunks";
+import createMemoryStorage from "../support/createMemoryStorage.js";
 import createTestClient from "../support/createTestClient.js";
 import moveNorth from "../support/moveNorth.js";
 import { ProtocolClient } from "../support/ProtocolClient.js";
@@ -72,9 +74,14 @@ const reportPosition = async (client, trip, distanceM, fields) => {
   await trip.waitForFix(distanceM);
 };
 
-const startSharing = async () => {
+/** `isFrameDropped(frame)` selects the client's frames that the network loses. */
+const startSharing = async (isFrameDropped = () => false) => {
+  const wrapSocket = (webSocket) => {
+    const send = webSocket.send.bind(webSocket);
+    return Object.assign(webSocket, { send: (frame) => isFrameDropped(frame) || send(frame) });
+  };
   const trip = await createObservedTrip();
-  const client = await createTestClient({ serverUrl: server.url });
+  const client = await createTestClient({ serverUrl: server.url, wrapSocket });
   await client.joinTrip(trip.code);
   await reportPosition(client, trip, 9000);
   return { trip, client, userId: client.select(selectUserId) };
@@ -215,6 +222,11 @@ describe("the watch stops", () => {
       "removal",
       ({ trip, userId }) => trip.owner.call("POST", `/trips/${trip.id}/members/${userId}/remove`),
     ],
+    [
+      "a block",
+      ({ trip, userId }) => trip.owner.call("POST", `/trips/${trip.id}/members/${userId}/block`),
+    ],
+    ["account deletion", ({ client }) => client.dispatch(deleteAccount())],
     ["the trip's end", ({ trip }) => trip.owner.call("POST", `/trips/${trip.id}/close`)],
     ["sign-out", ({ client }) => client.dispatch(signOut())],
   ])("on %s", async (_, endMembership) => {
@@ -248,14 +260,7 @@ describe("loc.off", () => {
 
   test("one that the network drops is repeated on the next connection", async () => {
     let isDropping = false;
-    const wrapSocket = (webSocket) => {
-      const send = webSocket.send.bind(webSocket);
-      return Object.assign(webSocket, { send: (frame) => isDropping || send(frame) });
-    };
-    const trip = await createObservedTrip();
-    const client = await createTestClient({ serverUrl: server.url, wrapSocket });
-    await client.joinTrip(trip.code);
-    await reportPosition(client, trip, 9000);
+    const { trip, client } = await startSharing(() => isDropping);
 
     isDropping = true;
     client.dispatch(locationPauseChanged({ tripId: trip.id, isPaused: true }));
@@ -264,6 +269,28 @@ describe("loc.off", () => {
     isDropping = false;
     client.setOnline(true);
     await trip.socket.waitForEvent("loc.remove");
+  });
+
+  test("a Leave that waits for an unsent message deletes the fix at once", async () => {
+    const { trip, client } = await startSharing((frame) => frame.includes("chat.send"));
+    await client.dispatch(sendMessage({ tripId: trip.id, text: "Bye" }));
+    client.dispatch(leaveRequested({ tripId: trip.id }));
+
+    await trip.socket.waitForEvent("loc.remove");
+    expect(await trip.readSnapshot()).toMatchObject({
+      fixes: [],
+      members: [{}, { state: "active" }],
+    });
+  });
+
+  test("signing in after a reinstall deletes the fix from before it", async () => {
+    const { trip, client } = await startSharing();
+    const reinstalledClient = await client.relaunch({ storage: createMemoryStorage() });
+    await reinstalledClient.dispatch(signIn()).unwrap();
+
+    await trip.waitForLocationEnabled(false);
+    expect((await trip.readSnapshot()).fixes).toEqual([]);
+    expect(listWatches(reinstalledClient)).toEqual([]);
   });
 
   test("switching trips turns the previous one off, also after an offline relaunch", async () => {
@@ -305,6 +332,14 @@ describe("permission", () => {
     permissions.setStatus("location", "granted");
     await reportPosition(client, trip, 5000);
     expect(permissions.request.mock.calls).toEqual([["location"]]);
+  });
+
+  test("resetting it deletes the fix while the new prompt is unanswered", async () => {
+    const { trip, client } = await startSharing();
+    client.services.permissions.request.mockReturnValue(new Promise(() => {}));
+    client.services.permissions.setStatus("location", "prompt");
+    await trip.socket.waitForEvent("loc.remove");
+    expect(listWatches(client)).toEqual([]);
   });
 
   test("a denial during the watch deletes the fix", async () => {

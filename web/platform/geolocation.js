@@ -3,9 +3,13 @@ import convertCoordinates from "@utils/convertCoordinates";
 const POSITION_OPTIONS = { enableHighAccuracy: true, maximumAge: 0, timeout: 20_000 };
 
 /**
- * The `geolocation` service. It polls, because `watchPosition` fires only once for a stationary
- * device. Chromium repeats such a position's `timestamp`, so a position is dated by its delivery.
+ * A suspended tab receives its position late, so the age follows `timestamp`. Chromium repeats the
+ * `timestamp` of a stationary device, whose position is as recent as `requestedAt`.
  */
+const getAgeMs = (timestamp, requestedAt) =>
+  Math.max(0, Math.round(Date.now() - Math.max(timestamp, requestedAt)));
+
+/** The `geolocation` service. It polls, since `watchPosition` fires once for a stationary device. */
 const geolocation = {
   watchPosition({ intervalMs: initialIntervalMs, onPosition, onDenied }) {
     let intervalMs = initialIntervalMs;
@@ -13,15 +17,17 @@ const geolocation = {
     let isStopped = false;
 
     const pollPosition = () => {
-      const startedAt = performance.now();
+      const requestedAt = Date.now();
+      const monotonicStartMs = performance.now();
       const scheduleNextPoll = () => {
-        timerId = setTimeout(pollPosition, Math.max(0, startedAt + intervalMs - performance.now()));
+        const elapsedMs = performance.now() - monotonicStartMs;
+        timerId = setTimeout(pollPosition, Math.max(0, intervalMs - elapsedMs));
       };
       navigator.geolocation.getCurrentPosition(
-        ({ coords }) => {
+        ({ coords, timestamp }) => {
           if (isStopped) return;
           scheduleNextPoll();
-          onPosition({ ...convertCoordinates(coords), ageMs: 0 });
+          onPosition({ ...convertCoordinates(coords), ageMs: getAgeMs(timestamp, requestedAt) });
         },
         (error) => {
           if (isStopped) return;

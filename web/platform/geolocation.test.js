@@ -6,8 +6,8 @@ const onPosition = jest.fn();
 const onDenied = jest.fn();
 
 const startWatch = () => geolocation.watchPosition({ intervalMs: 1000, onPosition, onDenied });
-const resolvePoll = () =>
-  getCurrentPosition.mock.lastCall[0]({ coords: COORDINATES, timestamp: 0 });
+const resolvePoll = (timestamp = 0) =>
+  getCurrentPosition.mock.lastCall[0]({ coords: COORDINATES, timestamp });
 const rejectPoll = (code) => getCurrentPosition.mock.lastCall[1]({ code, PERMISSION_DENIED: 1 });
 
 beforeEach(() => {
@@ -20,7 +20,7 @@ beforeEach(() => {
 });
 afterEach(() => jest.useRealTimers());
 
-test("a stationary position is delivered once per interval and dated by its delivery", () => {
+test("a stationary position is delivered once per interval and dated by its request", () => {
   const watch = startWatch();
   resolvePoll();
   jest.advanceTimersByTime(1000);
@@ -41,6 +41,22 @@ test("a stationary position is delivered once per interval and dated by its deli
   };
   expect(onPosition.mock.calls).toEqual([[position], [position]]);
 });
+
+test.each([
+  ["a slow receiver", 15_000, 15_000, 0],
+  ["a suspended tab", 2000, 600_000, 598_000],
+  ["a suspended tab with a repeated timestamp", -50_000, 600_000, 600_000],
+  ["a timestamp ahead of the device's clock", 90_000, 100, 0],
+])(
+  "a position has its real age with %s",
+  (_, timestampOffsetMs, deliveryDelayMs, expectedAgeMs) => {
+    const timestamp = Date.now() + timestampOffsetMs;
+    startWatch();
+    jest.advanceTimersByTime(deliveryDelayMs);
+    resolvePoll(timestamp);
+    expect(onPosition.mock.lastCall[0].ageMs).toBe(expectedAgeMs);
+  },
+);
 
 test("polls never overlap, continue after a timeout and end on a denial", () => {
   startWatch();

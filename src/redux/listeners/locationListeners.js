@@ -1,5 +1,5 @@
 import LocationReporter from "@realtime/LocationReporter";
-import { deadlineCheckRequested } from "../lifecycleActions";
+import { deadlineCheckRequested, restoreStoredState } from "../lifecycleActions";
 import {
   selectIsLiveTripConnected,
   selectLiveTrip,
@@ -28,7 +28,8 @@ const selectSharedTripId = (state) =>
 const selectShouldRequestPermission = (state) =>
   selectIsLocationPermissionPending(state) && selectLocationPermission(state) !== null;
 
-const registerPermissionListeners = ({ dispatch, getState, services, observe, onDispose }) => {
+const registerPermissionListeners = (context) => {
+  const { dispatch, getState, services, onAction, observe, onDispose } = context;
   const { permissions, appState, crashReporter } = services;
   let isRequesting = false;
 
@@ -47,9 +48,7 @@ const registerPermissionListeners = ({ dispatch, getState, services, observe, on
     isRequesting = false;
   };
 
-  observe(selectLiveTripId, (tripId) => {
-    if (tripId) checkPermission();
-  });
+  onAction(restoreStoredState.fulfilled, checkPermission);
   observe(selectShouldRequestPermission, requestPermissionIfDue);
   onDispose(appState.subscribe(requestPermissionIfDue));
   onDispose(permissions.subscribe(checkPermission));

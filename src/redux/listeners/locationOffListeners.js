@@ -1,33 +1,33 @@
-import { createSelector } from "@reduxjs/toolkit";
 import { shallowEqual } from "react-redux";
 import { ClientEvent } from "@common/protocol";
 import { StoragePrefix } from "@utils/storageKeyNames";
 import { persistRecords } from "../persistence";
-import { selectActiveTrips } from "../selectors/tripSelectors";
+import { selectIsTripConnectable } from "../selectors/tripSelectors";
 import { memberUpdateReceived, snapshotReceived } from "../serverEvents";
 import { selectIsSocketLive } from "../slices/connectionSlice";
 import {
+  selectIsEnabledOnServer,
   selectIsLocationOff,
   selectSharingByTripId,
   serverSharingChanged,
 } from "../slices/locationSlice";
 import { selectUserId } from "../slices/sessionSlice";
-
-const selectEnabledTripIds = createSelector(
-  [selectActiveTrips, selectSharingByTripId],
-  (trips, sharingByTripId) =>
-    trips.map(({ id }) => id).filter((tripId) => sharingByTripId[tripId]?.isEnabledOnServer),
-);
+import { tripListLoaded } from "../slices/tripsSlice";
 
 const selectPendingOffTripIds = (state) =>
-  selectEnabledTripIds(state).filter((tripId) => selectIsLocationOff(state, tripId));
+  Object.keys(selectSharingByTripId(state)).filter(
+    (tripId) =>
+      selectIsEnabledOnServer(state, tripId) &&
+      selectIsLocationOff(state, tripId) &&
+      selectIsTripConnectable(state, tripId),
+  );
 
 const selectSendableOffTripIds = (state) =>
   selectPendingOffTripIds(state).filter((tripId) => selectIsSocketLive(state, tripId));
 
 /**
- * Sends `loc.off` to each trip in which the location is paused or denied, or that is no longer the
- * live trip. It is repeated after each reconnect and relaunch until the server confirms it.
+ * Sends `loc.off` to each trip for which `selectIsLocationOff` is true, including one whose Leave is
+ * still queued. It is repeated after each reconnect and relaunch until the server confirms it.
  */
 const registerLocationOffListeners = (context) => {
   const { dispatch, getState, services, onAction, observe } = context;
@@ -44,6 +44,12 @@ const registerLocationOffListeners = (context) => {
   onAction(memberUpdateReceived, ({ payload }) =>
     storeServerSharing(payload.tripId, [payload.member]),
   );
+  // The server can hold a fix that this device has no record of, as after a reinstall.
+  onAction(tripListLoaded, ({ payload: trips }) => {
+    for (const { id, status, members } of trips) {
+      if (status === "active") storeServerSharing(id, members);
+    }
+  });
 
   observe(
     selectPendingOffTripIds,

@@ -143,10 +143,10 @@ export const selectIsSharingLocation = (state) =>
 export const selectIsLocationPermissionPending = (state) =>
   selectIsLocationRequired(state) && (selectLocationPermission(state) ?? "prompt") === "prompt";
 
-/** Whether this device withholds its location from `tripId`: paused, denied or not the live trip. */
+/** Whether this device withholds its location from `tripId`: not live, paused or not permitted. */
 export const selectIsLocationOff = (state, tripId) =>
   tripId !== selectLiveTripId(state) ||
   selectIsLocationPaused(state, tripId) ||
-  selectLocationPermission(state) === "denied";
+  (selectLocationPermission(state) ?? "granted") !== "granted";
 
 export default locationSlice.reducer;
