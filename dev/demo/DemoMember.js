@@ -91,6 +91,7 @@ export class DemoMember extends EventEmitter {
   }
 
   #handleEvent(event) {
+    this.trip = event.trip ?? this.trip;
     if (event.type === ServerEvent.PTT_SPEAKER && event.isFloorHolder) this.#sendQueuedChunks();
     this.emit("event", event);
   }

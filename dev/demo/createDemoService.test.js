@@ -1,3 +1,4 @@
+import { getDistance } from "geolib";
 import { encodeVoiceChunk } from "../../common/voiceChunk.js";
 import { ProtocolClient } from "../../test/support/ProtocolClient.js";
 import { startTestServer } from "../../test/support/startTestServer.js";
@@ -44,6 +45,20 @@ test("the crew joins once, chats, answers a message and speaks", async () => {
   await socket.sendMessage("Lunch at one?");
   await socket.waitForEvent("chat.message", ({ message }) => message.text === REPLY_TEXTS[0]);
   expect((await socket.waitForEvent("ptt.chunk")).bytes.at(-1)).toBe(Clip.TRAFFIC);
+});
+
+test("the crew follows a moved destination", async () => {
+  const socket = await owner.connect(trip.id);
+  const destination = { name: "Munich", lat: 48.137, lon: 11.575 };
+  await owner.call("PATCH", `/trips/${trip.id}`, { destination });
+
+  const { fixes } = await socket.waitForEvent(
+    "loc.update",
+    (event) => event.fixes.filter(([, , lon]) => lon > 0).length === 5,
+  );
+  for (const [, lat, lon] of fixes) {
+    expect(getDistance(destination, { lat, lon })).toBeLessThan(12_000);
+  }
 });
 
 test("a restart resumes the crew, without a member whom the owner removed", async () => {

@@ -8,9 +8,16 @@ const TICK_INTERVAL_MS = 1000;
 const REPLY_DELAY_MS = 1500;
 
 /** Sends the persona's fix every second, and its cues and arrival message if `hasCues` is true. */
-const runScript = ({ member, persona, route, clips, hasCues }) => {
+const runScript = ({ member, persona, clips, isOnLand, hasCues }) => {
+  const planCurrentRoute = () =>
+    planRoute(persona.waypoints, member.trip.destination ?? DEMO_TRIP.destination, isOnLand);
+  let route = planCurrentRoute();
   let elapsedS = 0;
   let isArrivalPending = hasCues;
+
+  member.on("event", ({ type }) => {
+    if (type === ServerEvent.TRIP_UPDATED) route = planCurrentRoute();
+  });
 
   const runTick = () => {
     const motion = getMotion(route, persona, elapsedS);
@@ -81,9 +88,7 @@ const startDemoCrew = async ({ serverUrl, code, personas, clips, isOnLand, hasCu
     try {
       const member = await DemoMember.join({ serverUrl, code, name: persona.name });
       joinedMembers.push({ member, persona });
-      const destination = member.trip.destination ?? DEMO_TRIP.destination;
-      const route = planRoute(persona.waypoints, destination, isOnLand);
-      runScript({ member, persona, route, clips, hasCues });
+      runScript({ member, persona, clips, isOnLand, hasCues });
     } catch (error) {
       joinError = error;
     }
