@@ -4,7 +4,7 @@ import { parseServerUrl } from "../../common/serverUrl.js";
 const SETTING_NAMES = ["SERVER_URL", "GOOGLE_MAPS_API_KEY", "SENTRY_DSN", "DEV_SERVER_URL"];
 
 /** Matches an assignment with trailing text, which react-native-config would add to the value. */
-const TRAILING_TEXT_PATTERN = /^(?:export +)?(\w+) *=(?:.* #.*|.*\S[ \t]+)$/m;
+const TRAILING_TEXT_PATTERN = /^(?:export +)?(\w+) *=.*(?: #.*|[ \t])$/m;
 
 /**
  * Validates `dotenvText`, the content of the phone app's .env, and returns the host of its join
