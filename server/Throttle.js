@@ -1,22 +1,34 @@
-/** Runs `callback` as soon as it is requested, but at most once per `intervalMs`. */
+/** Timers are aligned to this period, so that the throttles of many trips share one wake-up. */
+const TIMER_ALIGNMENT_MS = 20;
+
+/** Runs `callback` on request, at most once per `intervalMs`. */
 export class Throttle {
   #intervalMs;
   #callback;
   #timeout = null;
-  #isRequested = false;
+  #lastRunAt = -Infinity;
 
   constructor(intervalMs, callback) {
     this.#intervalMs = intervalMs;
     this.#callback = callback;
   }
 
-  request() {
-    this.#isRequested = this.#timeout !== null;
-    if (this.#isRequested) return;
-    this.#timeout = setTimeout(() => {
-      this.#timeout = null;
-      if (this.#isRequested) this.request();
-    }, this.#intervalMs);
+  /** Joins the pending run, or else runs as early as `delayMs` and the interval allow. */
+  request(delayMs = 0) {
+    if (this.#timeout !== null) return;
+    const now = performance.now();
+    const dueAt = Math.max(now + delayMs, this.#lastRunAt + this.#intervalMs);
+    if (dueAt <= now) {
+      this.runCallback();
+      return;
+    }
+    const alignedDueAt = Math.ceil(dueAt / TIMER_ALIGNMENT_MS) * TIMER_ALIGNMENT_MS;
+    this.#timeout = setTimeout(() => this.runCallback(), Math.ceil(alignedDueAt - now));
+  }
+
+  runCallback() {
+    this.#timeout = null;
+    this.#lastRunAt = performance.now();
     this.#callback();
   }
 

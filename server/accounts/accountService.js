@@ -1,4 +1,5 @@
 import { CloseCode } from "../../common/protocol.js";
+import { isTripClosed } from "../trips/tripRules.js";
 
 /** The account changes that reach into the user's trips. */
 export const createAccountService = ({
@@ -10,10 +11,13 @@ export const createAccountService = ({
   locations,
   trips,
 }) => {
-  /** Returns the user's RoomMember in each open trip, whatever its state. */
+  /**
+   * Returns the user's RoomMember, whatever its state, in each trip with no recorded closure. An
+   * expired trip is included, since it keeps its room and fixes until the expiry job runs.
+   */
   const loadRoomMembers = (userId) =>
     queries.selectOpenTripsOfUser
-      .all({ userId, now: clock.now() })
+      .all({ userId, now: 0 })
       .map(({ trip }) => rooms.loadRoom(trip).getMember(userId));
 
   const loadActiveRoomMembers = (userId) =>
@@ -21,7 +25,8 @@ export const createAccountService = ({
 
   const renameUser = (userId, displayName) => {
     const members = loadActiveRoomMembers(userId).filter(
-      (member) => member.displayName !== displayName,
+      (member) =>
+        member.displayName !== displayName && !isTripClosed(member.room.trip, clock.now()),
     );
     database.runTransaction(() => {
       queries.updateUserName.run({ id: userId, displayName });
@@ -50,6 +55,7 @@ export const createAccountService = ({
     const closedTrips = database.runTransaction(() => {
       queries.reserveSeqsOfUser.run({ userId });
       queries.insertDeviceBlocksOfUser.run({ userId });
+      queries.eraseMessageTextsOfUser.run({ userId });
       // Cascades to the memberships, and from them to messages, transmissions and locations.
       queries.deleteUser.run({ id: userId });
       return ownedTrips.map(trips.saveClosure);

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { messageTextSchema } from "../../common/fieldSchemas.js";
 import { ChatRejectionCode, ServerEvent } from "../../common/protocol.js";
+import { saveMessage } from "./messageQueries.js";
 
 const STORAGE_RETRY_AFTER_MS = 1000;
 
@@ -19,25 +20,23 @@ export const createChatService = ({ clock, logger, database, queries }) => {
   const saveEntry = (entry, sentAt, monotonicNow) => {
     const { member, clientId, text } = entry;
     const { id: membershipId, userId, room, chatRate } = member;
-    const retryAfterMs = chatRate.getRetryAfterMs(monotonicNow);
-    if (retryAfterMs === 0) {
-      const id = randomUUID();
-      const seq = room.lastSeq + 1;
-      const tripId = room.trip.id;
-      const row = { id, seq, tripId, membershipId, clientId, text, sentAt };
-      if (queries.insertMessage.run(row).changes === 1) {
-        room.lastSeq = seq;
-        chatRate.consume(monotonicNow);
-        entry.isInserted = true;
-        const message = { id, seq, tripId, userId, clientId, text, sentAt };
-        entry.reply = { type: ServerEvent.CHAT_MESSAGE, message };
-        return;
-      }
+    const storedMessage = queries.selectMessageByClientId.get({ membershipId, clientId });
+    if (storedMessage) {
+      entry.reply = { type: ServerEvent.CHAT_MESSAGE, message: storedMessage };
+      return;
     }
-    const message = queries.selectMessageByClientId.get({ membershipId, clientId });
-    entry.reply = message
-      ? { type: ServerEvent.CHAT_MESSAGE, message }
-      : createRejection(clientId, ChatRejectionCode.RATE_LIMITED, retryAfterMs);
+    const retryAfterMs = chatRate.getRetryAfterMs(monotonicNow);
+    if (retryAfterMs > 0) {
+      entry.reply = createRejection(clientId, ChatRejectionCode.RATE_LIMITED, retryAfterMs);
+      return;
+    }
+    const seq = room.lastSeq + 1;
+    const message = { id: randomUUID(), seq, tripId: room.trip.id, userId, clientId, text, sentAt };
+    saveMessage(queries, membershipId, message);
+    room.lastSeq = seq;
+    chatRate.consume(monotonicNow);
+    entry.isInserted = true;
+    entry.reply = { type: ServerEvent.CHAT_MESSAGE, message };
   };
 
   const rejectEntries = (entries) => {

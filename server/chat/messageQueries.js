@@ -1,6 +1,6 @@
 import { and, asc, desc, eq, gt, inArray, lt, max, sql } from "drizzle-orm";
 import { createPlaceholders, matchPlaceholders } from "../db/placeholders.js";
-import { memberships, messages, trips } from "../db/schema.js";
+import { memberships, messages, messageTexts, trips } from "../db/schema.js";
 
 export const prepareMessageQueries = (orm) => {
   const selectMessages = (condition) =>
@@ -11,11 +11,12 @@ export const prepareMessageQueries = (orm) => {
         tripId: messages.tripId,
         userId: memberships.userId,
         clientId: messages.clientId,
-        text: messages.text,
+        text: messageTexts.text,
         sentAt: messages.sentAt,
       })
       .from(messages)
       .innerJoin(memberships, eq(memberships.id, messages.membershipId))
+      .innerJoin(messageTexts, eq(messageTexts.id, messages.textId))
       .where(condition);
 
   const preparePage = (compare, order) =>
@@ -43,12 +44,26 @@ export const prepareMessageQueries = (orm) => {
       .from(trips)
       .where(matchPlaceholders(trips, "id"))
       .prepare(),
+    insertMessageText: orm.insert(messageTexts).values(createPlaceholders("text")).prepare(),
     insertMessage: orm
       .insert(messages)
       .values(
-        createPlaceholders("id", "tripId", "seq", "membershipId", "clientId", "text", "sentAt"),
+        createPlaceholders("id", "tripId", "seq", "membershipId", "clientId", "textId", "sentAt"),
       )
-      .onConflictDoNothing({ target: [messages.membershipId, messages.clientId] })
+      .prepare(),
+    eraseMessageTextsOfUser: orm
+      .update(messageTexts)
+      .set({ text: sql`zeroblob(octet_length(${messageTexts.text}))` })
+      .where(
+        inArray(
+          messageTexts.id,
+          orm
+            .select({ textId: messages.textId })
+            .from(memberships)
+            .innerJoin(messages, eq(messages.membershipId, memberships.id))
+            .where(matchPlaceholders(memberships, "userId")),
+        ),
+      )
       .prepare(),
     reserveSeqsOfUser: orm
       .update(trips)
@@ -64,4 +79,10 @@ export const prepareMessageQueries = (orm) => {
       )
       .prepare(),
   };
+};
+
+/** Stores the protocol's `message` object. Runs inside a transaction. */
+export const saveMessage = (queries, membershipId, message) => {
+  const textId = queries.insertMessageText.run(message).lastInsertRowid;
+  queries.insertMessage.run({ membershipId, textId, ...message });
 };

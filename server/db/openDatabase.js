@@ -59,6 +59,8 @@ export const openDatabase = ({ config, logger }) => {
       purgeThrottle.request();
     }
   });
+  // The previous process may have been killed between a deletion and its checkpoint.
+  purgeThrottle.request();
 
   return {
     orm,

@@ -122,6 +122,15 @@ export const deviceBlocks = sqliteTable(
   ],
 );
 
+/**
+ * Deleting or resizing a row moves its neighbors, and leaves copies of them that `secure_delete`
+ * does not clear. These rows are therefore only appended, and erased by overwriting them in place.
+ */
+export const messageTexts = sqliteTable("message_texts", {
+  id: integer().primaryKey(),
+  text: text().notNull(),
+});
+
 export const messages = sqliteTable(
   "messages",
   {
@@ -130,7 +139,9 @@ export const messages = sqliteTable(
     seq: integer().notNull(),
     membershipId: createMembershipReference(),
     clientId: text().notNull(),
-    text: text().notNull(),
+    textId: integer()
+      .notNull()
+      .references(() => messageTexts.id),
     sentAt: integer().notNull(),
   },
   (table) => [

@@ -4,9 +4,14 @@ import { processInSlices } from "../jobs.js";
 const countMembers = (room) => room.members.length;
 const STATUS_SLICE = { maxCost: 64, getCost: countMembers };
 const WRITE_SLICE = { maxCost: 400, getCost: countMembers };
+/**
+ * A fix waits for others to share its `loc.update`, for this share of the time since the member's
+ * previous fix and at most for one broadcast interval. A first fix does not wait.
+ */
+const COALESCING_DELAY_SHARE = 0.2;
 
 /** Keeps fixes in the rooms, derives statuses, and writes both behind. */
-export const createLocationService = ({ clock, logger, database, queries, rooms }) => {
+export const createLocationService = ({ limits, clock, logger, database, queries, rooms }) => {
   /** After a failure the locations stay marked, and the next periodic write retries them. */
   const saveLocations = (members) => {
     const unsavedMembers = members.filter((member) => member.hasUnsavedLocation);
@@ -29,11 +34,14 @@ export const createLocationService = ({ clock, logger, database, queries, rooms 
     const { room, location } = member;
     const wasEnabled = location.isEnabled;
     const now = clock.now();
+    const previousFixAgeMs = location.hasFix ? now - location.at : 0;
     location.applyFix(fix, now - Math.round(ageMs), room.destination);
     member.hasUnsavedLocation = true;
     member.hasUnsentFix = true;
     if (member.refreshStatus(now) || !wasEnabled) room.broadcastMember(member);
-    room.fixThrottle.request();
+    room.fixThrottle.request(
+      Math.min(previousFixAgeMs * COALESCING_DELAY_SHARE, limits.fixBroadcastIntervalMs),
+    );
   };
 
   /** Deletes the fix from memory, clients and the database at once, and sets `locationEnabled`. */

@@ -63,6 +63,8 @@ export class ClientSocket extends WebSocket {
       return;
     }
     this.ping();
+    // ws answers the client's pings itself, so those bytes are counted only here.
+    this.enforceBufferLimit();
     this.#heartbeatTimeout = setTimeout(
       checkHeartbeat,
       Math.min(remainingMs, pingIntervalMs),

@@ -68,13 +68,13 @@ export const createMembershipService = ({
 
   /** Applies `action`, a key of STATE_TRANSITIONS, to the member with `userId`. */
   const changeMemberState = (trip, userId, action) => {
+    if (action === "leave" && isTripClosed(trip, clock.now())) return;
     if (userId === trip.ownerId && action !== "unblock") {
       throw new HttpError(
         ErrorCode.OWNER_CANNOT_LEAVE,
         `Action ${action} cannot apply to the owner`,
       );
     }
-    if (action === "leave" && isTripClosed(trip, clock.now())) return;
     assertTripOpen(trip, clock.now());
     const room = rooms.loadRoom(trip);
     const member = room.getMember(userId);

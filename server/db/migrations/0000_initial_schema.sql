@@ -52,16 +52,22 @@ CREATE TABLE `memberships` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `memberships_user_trip` ON `memberships` (`user_id`,`trip_id`);--> statement-breakpoint
 CREATE UNIQUE INDEX `memberships_trip_member_index` ON `memberships` (`trip_id`,`member_index`);--> statement-breakpoint
+CREATE TABLE `message_texts` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`text` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `messages` (
 	`id` text NOT NULL,
 	`trip_id` text NOT NULL,
 	`seq` integer NOT NULL,
 	`membership_id` integer NOT NULL,
 	`client_id` text NOT NULL,
-	`text` text NOT NULL,
+	`text_id` integer NOT NULL,
 	`sent_at` integer NOT NULL,
 	PRIMARY KEY(`trip_id`, `seq`),
-	FOREIGN KEY (`membership_id`) REFERENCES `memberships`(`id`) ON UPDATE no action ON DELETE cascade
+	FOREIGN KEY (`membership_id`) REFERENCES `memberships`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`text_id`) REFERENCES `message_texts`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `messages_membership_client` ON `messages` (`membership_id`,`client_id`);--> statement-breakpoint
