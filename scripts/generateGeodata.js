@@ -1,56 +1,45 @@
 // Generates the place index and the overview basemap into the file named by GEODATA_PATH.
+import { once } from "node:events";
 import { existsSync, mkdirSync, renameSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { parseArgs } from "node:util";
+import { Worker } from "node:worker_threads";
 import Database from "better-sqlite3";
 import { drizzle } from "drizzle-orm/better-sqlite3";
 import { loadConfig } from "../server/config.js";
 import { CREATE_TABLE_STATEMENTS } from "../server/geodata/geodataSchema.js";
-import {
-  createBorderIndex,
-  createLandIndexes,
-  createTownIndex,
-} from "./geodata/createTileIndexes.js";
 import { readPlaces } from "./geodata/readPlaces.js";
+import { selectTownLabels } from "./geodata/selectTownLabels.js";
 import { writePlaceIndex } from "./geodata/writePlaceIndex.js";
 import { writeTiles } from "./geodata/writeTiles.js";
 
-const STEP_COUNT = 5;
-let stepNumber = 0;
+/** Most parsed coordinates are garbage before a young generation of this size is full. */
+const WORKER_RESOURCE_LIMITS = { maxYoungGenerationSizeMb: 384 };
 
-const formatElapsedTime = (startTime) => `${((performance.now() - startTime) / 1000).toFixed(1)} s`;
+const reportProgress = (text) =>
+  console.log(`${(performance.now() / 1000).toFixed(1).padStart(6)} s  ${text}`);
 
-const runStep = async (description, performStep) => {
-  stepNumber += 1;
-  process.stdout.write(`  [${stepNumber}/${STEP_COUNT}] ${description}... `);
-  const startTime = performance.now();
-  const result = await performStep();
-  console.log(formatElapsedTime(startTime));
-  return result;
-};
-
-/** Returns the tile index of the town labels, after which the places can be garbage-collected. */
-const generatePlaces = async (database) => {
-  const { towns, airports } = await runStep("Reading towns and airports", readPlaces);
-  await runStep("Indexing place names", () =>
-    database.transaction((transaction) => writePlaceIndex(transaction, [...towns, ...airports])),
-  );
-  return runStep("Selecting town labels", () => createTownIndex(towns));
+const generatePlaces = (database, tileWorker) => {
+  reportProgress("[1/4] Reading towns and airports");
+  const { towns, airports } = readPlaces();
+  tileWorker.postMessage(selectTownLabels(towns));
+  reportProgress(`[2/4] Indexing ${towns.length} towns and ${airports.length} airports`);
+  database.transaction((transaction) => writePlaceIndex(transaction, [...towns, ...airports]));
 };
 
 const generateGeodata = async (outputPath) => {
   console.log(`Generating the place index and the basemap in ${outputPath}`);
-  const startTime = performance.now();
   const connection = new Database(":memory:").exec(CREATE_TABLE_STATEMENTS);
   const database = drizzle(connection);
+  const tileWorker = new Worker(new URL("geodata/tileWorker.js", import.meta.url), {
+    resourceLimits: WORKER_RESOURCE_LIMITS,
+  });
 
-  const townIndex = await generatePlaces(database);
-  const land = await runStep("Tiling coasts and lakes", createLandIndexes);
-  await runStep("Encoding tiles", () =>
-    database.transaction((transaction) =>
-      writeTiles(transaction, { land, borders: [createBorderIndex()], towns: [townIndex] }),
-    ),
-  );
+  generatePlaces(database, tileWorker);
+  reportProgress("[3/4] Tiling coasts, lakes, borders and town names");
+  const [tileRows] = await once(tileWorker, "message");
+  reportProgress(`[4/4] Storing ${tileRows.length} tiles`);
+  database.transaction((transaction) => writeTiles(transaction, tileRows));
 
   // The rename is atomic, so neither a running server nor --if-missing sees a partial file.
   const contents = connection.serialize();
@@ -58,7 +47,7 @@ const generateGeodata = async (outputPath) => {
   mkdirSync(path.dirname(outputPath), { recursive: true });
   writeFileSync(temporaryPath, contents, { flush: true });
   renameSync(temporaryPath, outputPath);
-  console.log(`Wrote ${Math.round(contents.length / 1e6)} MB in ${formatElapsedTime(startTime)}`);
+  reportProgress(`Wrote ${Math.round(contents.length / 1e6)} MB`);
 };
 
 const { values: options } = parseArgs({ options: { "if-missing": { type: "boolean" } } });

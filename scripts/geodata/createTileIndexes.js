@@ -4,14 +4,13 @@ import { createInterface } from "node:readline";
 import GeoJSONVT from "geojson-vt";
 import { mesh } from "topojson-client";
 import { MAX_TILE_ZOOM } from "../../server/geodata/geodataSchema.js";
-import { selectTownLabels } from "./selectTownLabels.js";
 
 const require = createRequire(import.meta.url);
 
 /** Coordinate units across a tile. One unit is 19 m at the equator at MAX_TILE_ZOOM. */
 export const TILE_EXTENT = 8192;
 const MIN_ISLAND_SPAN_DEGREES = 0.004;
-const MIN_LAKE_SPAN_DEGREES = 0.05;
+const MIN_LAKE_SPAN_DEGREES = 0.012;
 
 const createTileIndex = (features) =>
   new GeoJSONVT(
@@ -71,12 +70,9 @@ export const createBorderIndex = () => {
   );
 };
 
-export const createTownIndex = (towns) =>
+export const createTownIndex = (townLabels) =>
   createTileIndex(
-    selectTownLabels(towns).map(({ town: { name, lat, lon, score }, minZoom }) =>
-      createFeature(
-        { type: "Point", coordinates: [lon, lat] },
-        { name, minZoom, magnitude: Math.round(score) },
-      ),
+    townLabels.map(({ lat, lon, properties }) =>
+      createFeature({ type: "Point", coordinates: [lon, lat] }, properties),
     ),
   );

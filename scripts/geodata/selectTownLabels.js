@@ -2,9 +2,9 @@ import { projectPosition } from "../../common/mercator.js";
 
 const MIN_LABEL_ZOOM = 2;
 const MAX_LABEL_ZOOM = 14;
-const MIN_DISTRICT_ZOOM = 12;
+const MIN_DISTRICT_ZOOM = 11;
 /** The least distance between two labels on the screen, in points. */
-const LABEL_SPACING = { x: 104, y: 56 };
+const LABEL_SPACING = { x: 88, y: 46 };
 
 /** Keeps villages off a map of a continent, even where there is room for them. */
 const getMinScore = (zoom) => 7.5 - 0.75 * zoom;
@@ -13,7 +13,7 @@ const getMinScore = (zoom) => 7.5 - 0.75 * zoom;
 class LabelGrid {
   #pointsByCell = new Map();
 
-  static #getCellKey = (x, y) => Math.floor(x) * 2 ** 20 + Math.floor(y);
+  static #getCellKey = (x, y) => Math.floor(x) * 2 ** 17 + Math.floor(y);
 
   add(point) {
     this.#pointsByCell.set(LabelGrid.#getCellKey(point.x, point.y), point);
@@ -35,14 +35,17 @@ const projectToGrid = (town, zoom) => {
   return { x: x / LABEL_SPACING.x, y: y / LABEL_SPACING.y };
 };
 
-/** Returns `[{town, minZoom}]`, where `minZoom` is the first zoom level with room for the label. */
+/**
+ * Returns `[{lat, lon, properties: {name, minZoom, magnitude}}]`, where `minZoom` is the first zoom
+ * level with room for the label.
+ */
 export const selectTownLabels = (towns) => {
   const labels = [];
   let remainingTowns = [...towns].sort((first, second) => second.score - first.score);
 
   for (let zoom = MIN_LABEL_ZOOM; zoom <= MAX_LABEL_ZOOM; zoom += 1) {
     const grid = new LabelGrid();
-    for (const { town } of labels) grid.add(projectToGrid(town, zoom));
+    for (const label of labels) grid.add(projectToGrid(label, zoom));
     remainingTowns = remainingTowns.filter((town) => {
       if (town.score < getMinScore(zoom) || (town.isDistrict && zoom < MIN_DISTRICT_ZOOM)) {
         return true;
@@ -50,7 +53,8 @@ export const selectTownLabels = (towns) => {
       const point = projectToGrid(town, zoom);
       if (grid.hasCollision(point)) return true;
       grid.add(point);
-      labels.push({ town, minZoom: zoom });
+      const { name, lat, lon, score } = town;
+      labels.push({ lat, lon, properties: { name, minZoom: zoom, magnitude: Math.round(score) } });
       return false;
     });
   }

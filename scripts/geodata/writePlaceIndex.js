@@ -1,5 +1,6 @@
 import { sql } from "drizzle-orm";
 import {
+  CREATE_INDEX_STATEMENT,
   placeNames,
   placeNameSearch,
   places,
@@ -12,8 +13,15 @@ import {
 } from "../../server/geodata/normalizeSearchText.js";
 import { prepareInsert } from "./prepareInsert.js";
 
-/** Without it, "sao p" would rank São Petersburgo (Saint Petersburg) beside São Paulo. */
-const ALTERNATE_NAME_PENALTY = 1.5;
+/**
+ * Added to a place's score when a query matches a part or the whole of one of its names. Without
+ * them, "sao p" would rank São Petersburgo (Saint Petersburg) beside São Paulo.
+ */
+const NAME_WEIGHTS = {
+  primary: { partial: 0, exact: 1.5 },
+  spelling: { partial: -0.3, exact: 1.2 },
+  alternate: { partial: -2, exact: 0.5 },
+};
 
 const WORD_VARIANTS = {
   saint: "st",
@@ -29,27 +37,21 @@ const WORD_VARIANTS = {
 };
 const VARIANT_WORD_PATTERN = new RegExp(`\\b(${Object.keys(WORD_VARIANTS).join("|")})\\b`, "g");
 
-/** "St. John's" is typed as "st johns", "st john s" and "saint johns". */
-const listSpellings = (name) => {
-  const searchText = normalizeSearchText(name);
-  const spacedName = name.replace(APOSTROPHE_PATTERN, " ");
-  return [
-    searchText,
-    searchText.replace(VARIANT_WORD_PATTERN, (word) => WORD_VARIANTS[word]),
-    spacedName === name ? searchText : normalizeSearchText(spacedName),
-  ];
-};
+/** "St. John's" is also typed as "st john s" and "saint johns". */
+const listSpellings = (name) => [
+  normalizeSearchText(name).replace(VARIANT_WORD_PATTERN, (word) => WORD_VARIANTS[word]),
+  normalizeSearchText(name.replace(APOSTROPHE_PATTERN, " ")),
+];
 
-const getScoresBySearchText = ({ primaryNames, alternateNames, score }) => {
-  const scores = new Map();
-  for (const name of alternateNames) {
-    scores.set(normalizeSearchText(name), score - ALTERNATE_NAME_PENALTY);
-  }
-  for (const name of new Set(primaryNames)) {
-    for (const searchText of listSpellings(name)) scores.set(searchText, score);
-  }
-  scores.delete("");
-  return scores;
+const getWeightsBySearchText = ({ primaryNames, alternateNames }) => {
+  const weights = new Map();
+  const addSearchTexts = (searchTexts, weight) => {
+    for (const searchText of searchTexts) if (searchText) weights.set(searchText, weight);
+  };
+  addSearchTexts(alternateNames.map(normalizeSearchText), NAME_WEIGHTS.alternate);
+  addSearchTexts(listSpellings(primaryNames[0]), NAME_WEIGHTS.spelling);
+  addSearchTexts(primaryNames.map(normalizeSearchText), NAME_WEIGHTS.primary);
+  return weights;
 };
 
 /** Returns a Map from each region object of `placeRecords` to its id. */
@@ -70,15 +72,24 @@ export const writePlaceIndex = (database, placeRecords) => {
   placeRecords.forEach((place, placeId) => {
     placeInsert.run({ id: placeId, name: place.name, lat: place.lat, lon: place.lon });
     const regionId = regionIds.get(place.region);
-    for (const [searchText, score] of getScoresBySearchText(place)) {
-      // SQLite replaces a null id with the next integer.
-      nameRows.push({ id: null, searchText, placeId, regionId, score });
+    for (const [searchText, weights] of getWeightsBySearchText(place)) {
+      nameRows.push({
+        // SQLite replaces a null id with the next integer.
+        id: null,
+        searchText,
+        placeId,
+        regionId,
+        score: place.score + weights.partial,
+        exactScore: place.score + weights.exact,
+        isAlternate: weights === NAME_WEIGHTS.alternate,
+      });
     }
   });
 
   const nameInsert = prepareInsert(database, placeNames);
   nameRows.sort((first, second) => second.score - first.score);
   for (const row of nameRows) nameInsert.run(row);
+  database.run(CREATE_INDEX_STATEMENT);
 
   const { id, searchText } = placeNames;
   database

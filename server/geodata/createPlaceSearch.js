@@ -5,17 +5,20 @@ import { normalizeSearchText } from "./normalizeSearchText.js";
 const MAX_RESULT_COUNT = 8;
 /** Exceeds MAX_RESULT_COUNT because several matching names can belong to one place. */
 const MAX_CANDIDATE_COUNT = 64;
+/** Further words are ignored, since the time of a search is quadratic in their number. */
+const MAX_WORD_COUNT = 8;
 
 // These adjust `placeNames.score`, in which 1 is a factor of 10 in population.
-const EXACT_NAME_BONUS = 1.5;
 const PARTIAL_NAME_PENALTY = 1;
 const REGION_QUERY_PENALTY = 1;
+const PARTIAL_REGION_PENALTY = 0.5;
+const MAX_WEAK_MATCH_DEFICIT = 1.5;
 
 const matchExpression = (table, parameterName) =>
   sql`${table} MATCH ${sql.placeholder(parameterName)}`;
 
-/** Matches `words` in any order. The last word may be incomplete. */
-const buildWordsExpression = (words) => `${words.map((word) => `"${word}"`).join(" ")}*`;
+/** Matches `words` in any order. With a `*` appended, the last word may be incomplete. */
+const buildWordsExpression = (words) => words.map((word) => `"${word}"`).join(" ");
 
 /** Returns every division of `words` into a name followed or preceded by a region. */
 const splitNameAndRegion = (words) =>
@@ -28,17 +31,17 @@ const splitNameAndRegion = (words) =>
   });
 
 const prepareNameQueries = (database, condition) => {
-  const { placeId, regionId, score } = placeNames;
+  const { placeId, regionId, score, exactScore, isAlternate } = placeNames;
   return {
     exact: database
-      .select({ placeId, regionId, score })
+      .select({ placeId, regionId, score: exactScore })
       .from(placeNames)
       .where(and(eq(placeNames.searchText, sql.placeholder("name")), condition))
       .orderBy(placeNames.id)
       .limit(MAX_CANDIDATE_COUNT)
       .prepare(),
     fullText: database
-      .select({ placeId, regionId, score })
+      .select({ placeId, regionId, score, isWeakMatch: isAlternate })
       .from(placeNameSearch)
       .innerJoin(placeNames, eq(placeNames.id, placeNameSearch.id))
       .where(and(matchExpression(placeNameSearch, "name"), condition))
@@ -50,6 +53,16 @@ const prepareNameQueries = (database, condition) => {
 
 const adjustScores = (candidates, adjustment) =>
   candidates.map((candidate) => ({ ...candidate, score: candidate.score + adjustment }));
+
+/**
+ * A result does not show why a part of an alternate name matched, as "mill v" does for Rutland, once
+ * Mill Village. Such a candidate is kept only if its score is near the best one.
+ */
+const omitWeakMatches = (sortedCandidates) =>
+  sortedCandidates.filter(
+    ({ isWeakMatch, score }) =>
+      !isWeakMatch || sortedCandidates[0].score - score <= MAX_WEAK_MATCH_DEFICIT,
+  );
 
 /** Returns `searchPlaces(query)`, which returns `[{name, region, lat, lon}]`, best first. */
 export const createPlaceSearch = (database) => {
@@ -75,37 +88,42 @@ export const createPlaceSearch = (database) => {
     const { exact, fullText } = worldQueries;
     const name = words.join(" ");
     return [
-      ...adjustScores(exact.all({ name }), EXACT_NAME_BONUS),
+      ...exact.all({ name }),
       ...fullText.all({ name: `^"${name}"*` }),
-      ...adjustScores(fullText.all({ name: buildWordsExpression(words) }), -PARTIAL_NAME_PENALTY),
+      ...adjustScores(
+        fullText.all({ name: `${buildWordsExpression(words)}*` }),
+        -PARTIAL_NAME_PENALTY,
+      ),
     ];
   };
 
   const findByNameAndRegion = ({ nameWords, regionWords, penalty }) => {
     const { exact, fullText } = regionalQueries;
     const name = nameWords.join(" ");
-    const region = buildWordsExpression(regionWords);
+    const wholeRegion = buildWordsExpression(regionWords);
+    const region = `${wholeRegion}*`;
     if (!regionQuery.get({ region })) return [];
+    // After a partial name, one letter is more likely the next word of the name than a region.
+    const isInitial = regionWords.join("").length === 1;
+    const partialMatches = isInitial ? [] : fullText.all({ name: `^"${name}"`, region });
     return [
-      ...adjustScores(exact.all({ name, region }), EXACT_NAME_BONUS - penalty),
-      ...adjustScores(
-        fullText.all({ name: `^"${name}"`, region }),
-        -PARTIAL_NAME_PENALTY - penalty,
-      ),
+      ...adjustScores(exact.all({ name, region: wholeRegion }), -penalty),
+      ...adjustScores(exact.all({ name, region }), -PARTIAL_REGION_PENALTY - penalty),
+      ...adjustScores(partialMatches, -PARTIAL_NAME_PENALTY - penalty),
     ];
   };
 
   return (query) => {
     const searchText = normalizeSearchText(query);
     if (!searchText) return [];
-    const words = searchText.split(" ");
+    const words = searchText.split(" ", MAX_WORD_COUNT);
     const candidates = [
       ...findByName(words),
       ...splitNameAndRegion(words).flatMap(findByNameAndRegion),
     ].sort((first, second) => second.score - first.score);
     // A Map keeps each key at the index of its first insertion, which is its best score.
     const regionIdsByPlaceId = new Map(
-      candidates.map(({ placeId, regionId }) => [placeId, regionId]),
+      omitWeakMatches(candidates).map(({ placeId, regionId }) => [placeId, regionId]),
     );
     return [...regionIdsByPlaceId]
       .slice(0, MAX_RESULT_COUNT)

@@ -36,7 +36,12 @@ export const placeNames = sqliteTable("place_names", {
   searchText: text("search_text").notNull(),
   placeId: integer("place_id").notNull(),
   regionId: integer("region_id").notNull(),
+  /** The rank of the place for a query that starts this name. 1 is a factor of 10 in population. */
   score: real("score").notNull(),
+  /** The rank of the place for a query that equals this name. */
+  exactScore: real("exact_score").notNull(),
+  /** Whether this is another name than the one that a result shows, as "Bombay" is for Mumbai. */
+  isAlternate: integer("is_alternate", { mode: "boolean" }).notNull(),
 });
 
 const defineSearchTable = (name) =>
@@ -62,9 +67,9 @@ export const CREATE_TABLE_STATEMENTS = `
   );
   CREATE TABLE place_names (
     id INTEGER PRIMARY KEY, search_text TEXT NOT NULL, place_id INTEGER NOT NULL,
-    region_id INTEGER NOT NULL, score REAL NOT NULL
+    region_id INTEGER NOT NULL, score REAL NOT NULL, exact_score REAL NOT NULL,
+    is_alternate INTEGER NOT NULL
   );
-  CREATE INDEX place_names_search_text ON place_names (search_text);
   CREATE VIRTUAL TABLE place_name_search USING fts5 (
     search_text, content = '', columnsize = 0, tokenize = ascii, prefix = '1 2 3'
   );
@@ -72,3 +77,7 @@ export const CREATE_TABLE_STATEMENTS = `
     search_text, content = '', columnsize = 0, tokenize = ascii
   );
 `;
+
+/** Runs after the inserts, which is faster than maintaining the index during them. */
+export const CREATE_INDEX_STATEMENT =
+  "CREATE INDEX place_names_search_text ON place_names (search_text)";
