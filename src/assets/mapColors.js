@@ -1,10 +1,10 @@
-/** The colors of the overview basemap. `water` is darker and greener than the tab bar. */
+/** The colors of the overview basemap. `water` is darker than the tab bar. */
 const mapColors = Object.freeze({
-  water: "#8FC3D4",
-  land: "#EFF2E6",
-  border: "#A3A9B5",
-  label: "#66737D",
-  town: "#9AA5AB",
+  water: "#92C9E6",
+  land: "#E9F0DD",
+  border: "#A0A5B4",
+  label: "#5D6B76",
+  town: "#8D999F",
   attributionSurface: "rgba(255, 255, 255, 0.85)",
 });
 

@@ -75,8 +75,14 @@ const LeafletMapView = ({
       <View ref={parentRef} style={StyleSheet.absoluteFill} />
       {instance && (
         <LeafletMapContext value={instance.map}>
-          <Basemap attributionInset={attributionInset} onDetailZoomChange={onDetailZoomChange} />
-          <MapOverlayContext value={OVERLAYS}>{children}</MapOverlayContext>
+          <MapOverlayContext value={OVERLAYS}>
+            <Basemap
+              size={size}
+              attributionInset={attributionInset}
+              onDetailZoomChange={onDetailZoomChange}
+            />
+            {children}
+          </MapOverlayContext>
         </LeafletMapContext>
       )}
     </>

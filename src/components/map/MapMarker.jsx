@@ -1,12 +1,16 @@
-import { useContext, useEffect, useRef, useState } from "react";
+import { useContext, useEffect, useMemo, useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import palette from "@assets/palette";
 import { wrapLongitude } from "@common/mercator";
 import useReducedMotion from "@hooks/useReducedMotion";
 import { offsetPosition } from "@utils/map/camera";
 import MapOverlayContext from "./MapOverlayContext";
+import markerMetrics from "./markerMetrics";
 
 /** Shorter than the least interval between two fixes of a member. */
 export const GLIDE_DURATION_MS = 800;
 const LINE_WIDTH = 2;
+const DOT_SIZE = 10;
 
 const easeOut = (progress) => 1 - (1 - progress) ** 2;
 
@@ -17,8 +21,8 @@ const interpolatePosition = (from, to, fraction) => ({
 
 /**
  * A marker that glides to `position` without rendering. With an offset, in points at `offsetZoom`, it
- * is drawn beside `position`, to which a line of `lineColor` leads. Other props go to the adapter's
- * Marker.
+ * is drawn beside `position`, and a line of `lineColor` leads to a dot there. Other props go to the
+ * adapter's Marker.
  */
 const MapMarker = ({
   position,
@@ -32,6 +36,7 @@ const MapMarker = ({
   const isReducedMotion = useReducedMotion();
   const markerRef = useRef(null);
   const lineRef = useRef(null);
+  const dotRef = useRef(null);
   const { lat, lon } = position;
   const isDisplaced = offsetX !== 0 || offsetY !== 0;
   const { lat: markerLat, lon: markerLon } = isDisplaced
@@ -60,25 +65,51 @@ const MapMarker = ({
       drawnPositionsRef.current = positions;
       markerRef.current?.setPosition(positions[1]);
       lineRef.current?.setPositions(positions);
+      dotRef.current?.setPosition(positions[0]);
       if (progress < 1) frameId = requestAnimationFrame(drawFrame);
     };
     drawFrame();
     return () => cancelAnimationFrame(frameId);
   }, [isReducedMotion, lat, lon, markerLat, markerLon]);
 
+  const dot = useMemo(
+    () => <View style={[styles.dot, { backgroundColor: lineColor }]} />,
+    [lineColor],
+  );
+
   return (
     <>
       <Marker ref={markerRef} initialPosition={initialPosition} {...markerProps} />
       {isDisplaced && (
-        <Line
-          ref={lineRef}
-          initialPositions={drawnPositionsRef.current}
-          color={lineColor}
-          width={LINE_WIDTH}
-        />
+        <>
+          <Line
+            ref={lineRef}
+            initialPositions={drawnPositionsRef.current}
+            color={lineColor}
+            width={LINE_WIDTH}
+          />
+          <Marker
+            ref={dotRef}
+            initialPosition={drawnPositionsRef.current[0]}
+            anchorY={DOT_SIZE / 2}
+            zIndex={markerMetrics.zIndexes.background}
+          >
+            {dot}
+          </Marker>
+        </>
       )}
     </>
   );
 };
 
 export default MapMarker;
+
+const styles = StyleSheet.create({
+  dot: {
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    borderWidth: 1.5,
+    borderColor: palette.surface,
+    borderRadius: DOT_SIZE / 2,
+  },
+});

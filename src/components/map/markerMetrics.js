@@ -12,7 +12,7 @@ const markerMetrics = Object.freeze({
   maxLabelWidth: 96,
   pinWidth: 40,
   pinHeight: 50,
-  zIndexes: { destination: 1, member: 2, self: 3, speaker: 4 },
+  zIndexes: { background: 0, destination: 1, member: 2, self: 3, speaker: 4 },
 });
 
 /** Estimates the width of a marker with `label`, since markers are laid out before they render. */

@@ -49,7 +49,7 @@ const NativeMarker = ({
       anchor={{ x: 0.5, y: height > 0 ? anchorY / height : 0.5 }}
       zIndex={zIndex}
       tracksViewChanges={isAnimated || height === 0}
-      accessible
+      accessible={Boolean(label)}
       accessibilityRole={onPress ? "button" : "image"}
       accessibilityLabel={label}
       stopPropagation

@@ -17,7 +17,7 @@ const SchematicMarker = ({ ref, initialPosition, anchorY, zIndex, label, onPress
 
   return (
     <Container
-      accessible
+      accessible={Boolean(label)}
       role={onPress ? "button" : "img"}
       aria-label={label}
       onPress={onPress}

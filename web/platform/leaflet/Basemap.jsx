@@ -6,16 +6,18 @@ import addGoogleLayer from "./addGoogleLayer";
 import addOverviewLayer from "./addOverviewLayer";
 import BasemapClient from "./BasemapClient";
 import LeafletMapContext from "./LeafletMapContext";
+import OverviewAids from "./OverviewAids";
 
 /** Beyond this zoom level, a view of the overview basemap often has no coast or town in it. */
-const OVERVIEW_DETAIL_ZOOM = 12;
+const OVERVIEW_DETAIL_ZOOM = 11;
 const LINK_ATTRIBUTES = { target: "_blank", rel: "noreferrer" };
 
 /** Adds the basemap that the server names to the map, and shows its attribution. */
-const Basemap = ({ attributionInset, onDetailZoomChange }) => {
+const Basemap = ({ size, attributionInset, onDetailZoomChange }) => {
   const map = useContext(LeafletMapContext);
   const { crashReporter, network, serverUrl } = useServices();
   const [provider, setProvider] = useState(null);
+  const [overview, setOverview] = useState(null);
   const [copyright, setCopyright] = useState("");
   const [isAvailable, setIsAvailable] = useState(true);
   const reportDetailZoom = useEffectEvent(onDetailZoomChange);
@@ -30,7 +32,7 @@ const Basemap = ({ attributionInset, onDetailZoomChange }) => {
         await addGoogleLayer({ map, client, basemap, onCopyrightChange: setCopyright, onError });
       } else {
         reportDetailZoom(OVERVIEW_DETAIL_ZOOM);
-        addOverviewLayer({ map, client, basemap, serverUrl });
+        setOverview(addOverviewLayer({ map, client, basemap, serverUrl }));
       }
     };
     loadBasemap().catch(onError);
@@ -39,27 +41,32 @@ const Basemap = ({ attributionInset, onDetailZoomChange }) => {
 
   if (!provider && isAvailable) return null;
   return (
-    <MapCaption bottomInset={attributionInset}>
-      {!isAvailable && <Text style={styles.emphasis}>Map unavailable{provider && " · "}</Text>}
-      {provider === "google" && (
-        <>
-          <Text style={styles.emphasis}>Google Maps</Text> {copyright}
-        </>
+    <>
+      {overview && isAvailable && (
+        <OverviewAids overview={overview} size={size} bottomInset={attributionInset} />
       )}
-      {provider === "overview" && (
-        <>
-          <Text
-            href="https://www.openstreetmap.org/copyright"
-            hrefAttrs={LINK_ATTRIBUTES}
-            style={styles.link}
-          >
-            © OpenStreetMap
-          </Text>
-          {" · GeoNames"}
-          {isAvailable && " · Natural Earth"}
-        </>
-      )}
-    </MapCaption>
+      <MapCaption bottomInset={attributionInset}>
+        {!isAvailable && <Text style={styles.emphasis}>Map unavailable{provider && " · "}</Text>}
+        {provider === "google" && (
+          <>
+            <Text style={styles.emphasis}>Google Maps</Text> {copyright}
+          </>
+        )}
+        {provider === "overview" && (
+          <>
+            <Text
+              href="https://www.openstreetmap.org/copyright"
+              hrefAttrs={LINK_ATTRIBUTES}
+              style={styles.link}
+            >
+              © OpenStreetMap
+            </Text>
+            {" · GeoNames"}
+            {isAvailable && " · Natural Earth"}
+          </>
+        )}
+      </MapCaption>
+    </>
   );
 };
 

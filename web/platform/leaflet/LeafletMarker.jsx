@@ -30,6 +30,7 @@ const LeafletMarker = ({ ref, initialPosition, anchorY, zIndex, label, onPress, 
 
   useLayoutEffect(() => {
     const element = marker.setZIndexOffset(zIndex * Z_INDEX_STEP).getElement();
+    if (!label) return;
     element.setAttribute("role", marker.options.interactive ? "button" : "img");
     element.setAttribute("aria-label", label);
   }, [label, marker, zIndex]);

@@ -6,8 +6,12 @@ import toNearestLatLng from "./toNearestLatLng";
 const NAVIGATION_KEY_PATTERN = /^(Arrow.+|[-+=_])$/;
 /** Makes a pan a quadratic ease-out like a marker's glide, so that a followed marker holds still. */
 const EASE_LINEARITY = 0.5;
+/** One notch of a mouse wheel. */
+const WHEEL_PIXELS_PER_ZOOM_LEVEL = 120;
 
 const toPosition = ({ lat, lng }) => ({ lat, lon: wrapLongitude(lng) });
+
+export const getMapCamera = (map) => ({ ...toPosition(map.getCenter()), zoom: map.getZoom() });
 
 /** Creates a map in `container`, and returns it with the methods of a MapView's ref. */
 const createLeafletMap = (container, options) => {
@@ -20,6 +24,7 @@ const createLeafletMap = (container, options) => {
     attributionControl: false,
     zoomControl: false,
     boxZoom: false,
+    wheelPxPerZoomLevel: WHEEL_PIXELS_PER_ZOOM_LEVEL,
     // Leaflet would measure a hidden tab as empty.
     trackResize: false,
     zoomAnimation: isAnimated,
@@ -35,7 +40,6 @@ const createLeafletMap = (container, options) => {
     if (!isZooming) action();
   };
 
-  const getCamera = () => ({ ...toPosition(map.getCenter()), zoom: map.getZoom() });
   const reportGesture = () => {
     deferredAction = null;
     onGestureStart();
@@ -49,7 +53,7 @@ const createLeafletMap = (container, options) => {
       isZooming = false;
     },
     moveend() {
-      onCameraIdle(getCamera());
+      onCameraIdle(getMapCamera(map));
       // The layers must handle this event before the next move starts.
       queueMicrotask(() => deferredAction && runAfterZoom(deferredAction));
     },
@@ -78,7 +82,7 @@ const createLeafletMap = (container, options) => {
 
   return {
     map,
-    getCamera: async () => getCamera(),
+    getCamera: async () => getMapCamera(map),
     moveCamera: (camera, durationMs) =>
       scheduleAction(() =>
         map.setView(toNearestLatLng(camera, map.getCenter().lng), camera.zoom, {

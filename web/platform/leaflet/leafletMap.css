@@ -15,6 +15,11 @@
   pointer-events: none;
 }
 
+/* Leaflet gives every svg element in the map a z-index. */
+.leaflet-map-pane .map-marker svg {
+  z-index: auto;
+}
+
 .map-marker.leaflet-interactive [dir] {
   pointer-events: auto;
 }
