@@ -8,6 +8,7 @@ export const PREVIEW_PATH = "/dev/";
 
 // Vite would otherwise serve any file of the project, including the databases.
 const SERVED_PATHS = ["App.js", "package.json", "common", "dev", "node_modules", "src", "web"];
+const ENTRY_MODULES = ["panel/main.jsx", "phone/main.jsx", "../../web/main.jsx"];
 
 /**
  * Serves the phone preview and the join page from their sources, with Vite's reload socket on
@@ -23,11 +24,13 @@ const createPreviewRouter = async ({ rootDirectory, httpServer }) => {
     clearScreen: false,
     server: {
       middlewareMode: true,
-      hmr: { server: httpServer },
+      ws: { server: httpServer },
       fs: { allow: SERVED_PATHS.map(resolvePath) },
+      warmup: { clientFiles: ENTRY_MODULES },
     },
-    // A dependency that Vite discovers after a page has loaded forces a reload.
-    optimizeDeps: { entries: ["*.html", "../../web/index.html"] },
+    // A dependency that Vite discovers after a page has loaded forces a reload. Its scan does not
+    // see the JSX runtime that the transform of App.js imports.
+    optimizeDeps: { entries: ENTRY_MODULES, include: ["react/jsx-runtime"] },
   });
 
   const router = express.Router();

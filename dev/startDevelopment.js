@@ -1,5 +1,4 @@
 import path from "node:path";
-import express from "express";
 import { runServer } from "../server/runServer.js";
 import { createDevServer, loadDevConfig } from "./createDevServer.js";
 import createPreviewRouter, { PREVIEW_PATH } from "./createPreviewRouter.js";
@@ -13,11 +12,12 @@ const startServer = async ({ config, logger }) => {
     clips: await loadSpeechClips(),
     geodataPath: config.geodataPath,
   });
-  // Vite needs the HTTP server, so its routes are added once that is listening.
-  const pageRouter = express.Router();
-  const server = await createDevServer({ config, logger, routers: [demo.router, pageRouter] });
-  const preview = await createPreviewRouter({ rootDirectory, httpServer: server.httpServer });
-  pageRouter.use(preview.router);
+  // Vite needs the HTTP server, so requests can arrive before Vite has started. They wait for it.
+  const servePreview = async (request, response, next) =>
+    (await previewPromise).router(request, response, next);
+  const server = await createDevServer({ config, logger, routers: [demo.router, servePreview] });
+  const previewPromise = createPreviewRouter({ rootDirectory, httpServer: server.httpServer });
+  const preview = await previewPromise;
   await demo.start(server.url);
   console.log(`\nRoamcall is running at ${server.url}${PREVIEW_PATH}\nPress Ctrl-C to stop it.`);
 

@@ -26,3 +26,7 @@ body {
   gap: 16px;
   margin: auto;
 }
+
+.splash img {
+  border-radius: 16px;
+}

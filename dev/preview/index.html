@@ -8,9 +8,14 @@
     />
     <title>Roamcall · Development</title>
     <link rel="icon" href="/apple-touch-icon.png" />
+    <link rel="stylesheet" href="./document.css" />
     <script type="module" src="./panel/main.jsx"></script>
   </head>
   <body>
-    <div id="root"></div>
+    <div id="root">
+      <div class="splash">
+        <img src="/apple-touch-icon.png" alt="Roamcall is loading" width="72" height="72" />
+      </div>
+    </div>
   </body>
 </html>

@@ -10,8 +10,6 @@ import GuestCard from "./GuestCard";
 import LocationCard from "./LocationCard";
 import NetworkCard from "./NetworkCard";
 
-const CARD_GAP = 12;
-
 const ControlPanel = ({ onClose }) => (
   <ScrollView contentContainerStyle={styles.content}>
     <View style={styles.header}>
@@ -20,17 +18,13 @@ const ControlPanel = ({ onClose }) => (
         <IconButton icon={X} label="Close the panel" variant="floating" onPress={onClose} />
       )}
     </View>
-    <View style={styles.columns}>
-      <View style={styles.column}>
-        <DemoCard onStarted={onClose} />
-        <GuestCard />
-        <BillingCard />
-      </View>
-      <View style={styles.column}>
-        <LocationCard />
-        <NetworkCard />
-        <ClockCard />
-      </View>
+    <View style={styles.cards}>
+      <DemoCard onStarted={onClose} />
+      <GuestCard />
+      <LocationCard />
+      <NetworkCard />
+      <ClockCard />
+      <BillingCard />
     </View>
   </ScrollView>
 );
@@ -40,6 +34,5 @@ export default ControlPanel;
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: "center", gap: 20, padding: metrics.gutter },
   header: { flexDirection: "row", alignItems: "center", justifyContent: "space-between", gap: 8 },
-  columns: { flexDirection: "row", flexWrap: "wrap", gap: CARD_GAP },
-  column: { flexGrow: 1, flexShrink: 1, flexBasis: 330, gap: CARD_GAP },
+  cards: { flexDirection: "row", flexWrap: "wrap", gap: 12 },
 });

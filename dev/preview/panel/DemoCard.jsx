@@ -9,7 +9,7 @@ import PanelCard from "./PanelCard";
 import usePanelAction from "./usePanelAction";
 import usePreview from "./usePreview";
 
-const STARTED_TEXT = "The crew is on its way. Write or talk to them, and they answer.";
+const STARTED_TEXT = "On their way. Write or talk, and they answer.";
 
 const DemoCard = ({ onStarted }) => {
   const { openDemoTrip, services } = usePreview();
@@ -28,7 +28,7 @@ const DemoCard = ({ onStarted }) => {
     <PanelCard
       icon={Users}
       title="Demo crew"
-      description="Five simulated members drive, chat, talk and arrive."
+      description="Five members who drive, chat and talk."
       outcome={outcome}
     >
       <Button

@@ -1,10 +1,9 @@
-import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Provider } from "react-redux";
 import palette from "@assets/palette";
-import IconButton from "@components/IconButton";
 import ControlPanel from "./ControlPanel";
+import PanelHandle from "./PanelHandle";
 import PhoneFrame from "./PhoneFrame";
 import { PreviewContext } from "./usePreview";
 
@@ -16,10 +15,27 @@ const DevelopmentPage = () => {
   const [preview, setPreview] = useState(null);
   const [isPanelOpen, setIsPanelOpen] = useState(false);
   const isPanelVisible = isWideWindow || isPanelOpen;
+  const iframeRef = useRef(null);
+
+  // Space is the phone's talk key, and only the focused frame receives key events.
+  const focusPhone = () => iframeRef.current.contentWindow.focus();
+
+  const handlePointerUp = ({ target }) => {
+    if (target.closest("button, [role=radio]")) focusPhone();
+  };
+
+  const handlePreviewLoaded = (loadedPreview) => {
+    setPreview(loadedPreview);
+    focusPhone();
+  };
 
   return (
-    <View role="main" style={styles.page}>
-      <PhoneFrame isFullScreen={!isWideWindow} onPreviewLoaded={setPreview} />
+    <View role="main" onPointerUp={handlePointerUp} style={styles.page}>
+      <PhoneFrame
+        iframeRef={iframeRef}
+        isFullScreen={!isWideWindow}
+        onPreviewLoaded={handlePreviewLoaded}
+      />
       {isPanelVisible ? (
         <View style={isWideWindow ? styles.sidePanel : [StyleSheet.absoluteFill, styles.overlay]}>
           {preview && (
@@ -31,13 +47,7 @@ const DevelopmentPage = () => {
           )}
         </View>
       ) : (
-        <IconButton
-          icon={SlidersHorizontal}
-          label="Development panel"
-          variant="primary"
-          onPress={() => setIsPanelOpen(true)}
-          style={styles.panelButton}
-        />
+        <PanelHandle onPress={() => setIsPanelOpen(true)} />
       )}
     </View>
   );
@@ -54,12 +64,4 @@ const styles = StyleSheet.create({
   },
   sidePanel: { flex: 1, maxWidth: 740 },
   overlay: { backgroundColor: palette.secondarySurface },
-  panelButton: {
-    position: "absolute",
-    top: "46%",
-    left: 0,
-    borderTopLeftRadius: 0,
-    borderBottomLeftRadius: 0,
-    backgroundColor: palette.backdrop,
-  },
 });

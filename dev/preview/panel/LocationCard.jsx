@@ -9,6 +9,7 @@ import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 import Button from "@components/Button";
 import IconButton from "@components/IconButton";
+import { selectOwnFix } from "@redux/selectors/mapSelectors";
 import { selectLiveTrip } from "@redux/selectors/tripSelectors";
 import SegmentedControl from "../../../web/components/SegmentedControl";
 import PanelCard from "./PanelCard";
@@ -30,7 +31,7 @@ const DIRECTIONS = [
 ];
 
 const LocationCard = () => {
-  const { simulation, settings } = usePreview();
+  const { simulation, settings, store } = usePreview();
   const { locationSource, position } = settings;
   const destination = useSelector(selectLiveTrip)?.destination;
 
@@ -38,7 +39,13 @@ const LocationCard = () => {
     simulation.updateSettings({ locationSource: "simulated", position: { lat, lon } });
 
   const movePosition = (bearingDeg) => {
-    const { latitude, longitude } = computeDestinationPoint(position, STEP_DISTANCE_M, bearingDeg);
+    const { lat, lon } =
+      (locationSource === "browser" && selectOwnFix(store.getState())) || position;
+    const { latitude, longitude } = computeDestinationPoint(
+      { lat, lon },
+      STEP_DISTANCE_M,
+      bearingDeg,
+    );
     setPosition(latitude, longitude);
   };
 

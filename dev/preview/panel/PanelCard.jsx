@@ -35,6 +35,8 @@ export default PanelCard;
 const styles = StyleSheet.create({
   card: {
     flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 330,
     justifyContent: "space-between",
     gap: 10,
     padding: 14,

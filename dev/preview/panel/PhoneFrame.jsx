@@ -4,16 +4,15 @@ import palette from "@assets/palette";
 const SCREEN_WIDTH = 390;
 const SCREEN_HEIGHT = 844;
 const BEZEL_WIDTH = 10;
-/** Keeps the app clear of the screen's rounded corners. */
-const CORNER_INSET = 12;
 
 const IFRAME_STYLE = { flex: 1, minHeight: 0, border: 0 };
 
 /** The app runs in an iframe, so that its dialogs and its window size are those of the phone. */
-const PhoneFrame = ({ isFullScreen, onPreviewLoaded }) => (
+const PhoneFrame = ({ iframeRef, isFullScreen, onPreviewLoaded }) => (
   <View style={isFullScreen ? styles.fill : styles.column}>
     <View style={[styles.fill, styles.screen, !isFullScreen && styles.bezel]}>
       <iframe
+        ref={iframeRef}
         title="Roamcall phone app"
         src="phone.html"
         onLoad={({ currentTarget }) => onPreviewLoaded(currentTarget.contentWindow.preview)}
@@ -33,7 +32,6 @@ const styles = StyleSheet.create({
     width: SCREEN_WIDTH + 2 * BEZEL_WIDTH,
     maxHeight: SCREEN_HEIGHT + 2 * BEZEL_WIDTH,
     overflow: "hidden",
-    paddingTop: CORNER_INSET,
     borderWidth: BEZEL_WIDTH,
     borderColor: palette.primary,
     borderRadius: 44,

@@ -2,7 +2,6 @@ import { setWasmUrl } from "@lottiefiles/dotlottie-react";
 import lottieWasmUrl from "@lottiefiles/dotlottie-web/dist/dotlottie-player.wasm?url";
 import { createRoot } from "react-dom/client";
 import App from "../../../App";
-import "../../../web/document.css";
 import createPreview from "./createPreview";
 
 // By default the player downloads its WebAssembly module from a CDN.
