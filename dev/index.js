@@ -1,6 +1,6 @@
 import "react-native-get-random-values";
 import { createAsyncStorage } from "@react-native-async-storage/async-storage";
-import { Platform } from "react-native";
+import { LogBox, Platform } from "react-native";
 import Config from "react-native-config";
 import { parseServerUrl } from "@common/serverUrl";
 import createNativeServices from "@platform/createNativeServices";
@@ -16,6 +16,9 @@ const { origin } = parseServerUrl(Config.DEV_SERVER_URL || DEFAULT_SERVER_URL, {
   settingName: "DEV_SERVER_URL",
   allowsHttp: true,
 });
+
+// bottom-sheet causes this Reanimated warning, which would cover the member sheet.
+LogBox.ignoreLogs(["Dependencies should only be used on the web"]);
 
 registerApp(App, {
   ...createNativeServices(origin),

@@ -1,3 +1,7 @@
+import { randomBytes } from "node:crypto";
+
+const INT8_SCALE = 127;
+
 /** Returns a native module with the methods that NativeEventEmitter requires. */
 const createModule = (members) => ({ addListener() {}, removeListeners() {}, ...members });
 
@@ -35,17 +39,27 @@ const createNotifeeModule = () => {
   });
 };
 
-/** The user grants each permission that the app requests. */
+/** The user grants each requested permission, unless `isRefused(name)` returns true. */
 const createPermissionsModule = () => {
-  const grantedNames = new Set();
-  return {
-    check: async (name) => (grantedNames.has(name) ? "granted" : "denied"),
-    async request(name) {
-      grantedNames.add(name);
-      return "granted";
-    },
+  const resultsByName = new Map();
+  const isRefused = jest.fn(() => false);
+  const check = async (name) => resultsByName.get(name) ?? "denied";
+  const request = (name) => {
+    resultsByName.set(name, isRefused(name) ? "blocked" : "granted");
+    return check(name);
   };
+  return { isRefused, check, request };
 };
+
+/** A packet is its frame as 8-bit PCM. `npm run check:opus` tests the real codec. */
+const createOpusModule = () => ({
+  resetEncoder() {},
+  resetDecoder() {},
+  encodeFrame: (buffer) =>
+    Int8Array.from(new Float32Array(buffer), (sample) => sample * INT8_SCALE).buffer,
+  decodePacket: (buffer) =>
+    Float32Array.from(new Int8Array(buffer), (byte) => byte / INT8_SCALE).buffer,
+});
 
 /**
  * Stands in for the native side of the libraries, whose JavaScript and argument validation then run
@@ -56,6 +70,7 @@ const installNativeModules = (settings = {}) =>
     DeviceEventManager: { invokeDefaultBackPressHandler: jest.fn() },
     HeadlessJsTaskSupport: { notifyTaskFinished: jest.fn() },
     NotifeeApiModule: createNotifeeModule(),
+    OpusCodec: createOpusModule(),
     ReactNativeKCKeepAwake: { activate: jest.fn(), deactivate: jest.fn() },
     RNCClipboard: createModule({ setString: jest.fn() }),
     RNCConfigModule: { getConfig: () => ({ config: settings }) },
@@ -69,6 +84,9 @@ const installNativeModules = (settings = {}) =>
       getCurrentState: async () => ({ type: "wifi", isConnected: true }),
     }),
     RNDeviceInfo: createModule({ appVersion: "1.0.0" }),
+    RNGetRandomValues: {
+      getRandomBase64: (byteCount) => randomBytes(byteCount).toString("base64"),
+    },
     RNHapticFeedback: { trigger: jest.fn() },
     RNKeychainManager: createKeychainModule(),
     RNPermissions: createPermissionsModule(),

@@ -1,6 +1,7 @@
 const PLATFORM_MODULE_PATHS = [
   "react-native/Libraries/Utilities/Platform",
   "react-native/Libraries/Utilities/BackHandler",
+  "react-native/Libraries/Network/RCTNetworking",
 ];
 
 /**
