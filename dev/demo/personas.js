@@ -31,7 +31,7 @@ export const PERSONAS = [
     name: "Tom",
     speedMps: 12,
     stayDurationS: 900,
-    waypoints: MILLER_AVENUE.slice(-1),
+    waypoints: [[37.9036, -122.5433]],
     cues: [
       { atS: 18, clipIndex: Clip.PARKING },
       { atS: 95, text: "Got us the big table outside ☀️" },
@@ -42,8 +42,9 @@ export const PERSONAS = [
     name: "Lena",
     speedMps: 26,
     waypoints: [
-      [37.9746, -122.5617], [37.9628, -122.5552], [37.9538, -122.5452], [37.9452, -122.5232],
-      [37.9355, -122.5182], [37.9255, -122.5148], [37.9142, -122.5131], ...BLITHEDALE_AVENUE,
+      [37.9746, -122.5617], [37.9628, -122.5552], [37.9505, -122.5478], [37.9415, -122.5405],
+      [37.9345, -122.5352], [37.9255, -122.5275], [37.9255, -122.5148], [37.9142, -122.5131],
+      ...BLITHEDALE_AVENUE,
     ],
     cues: [
       { atS: 2, text: "Leaving San Anselmo now, the road is clear" },
@@ -58,7 +59,7 @@ export const PERSONAS = [
       [37.8935, -122.4785], [37.8992, -122.4895], [37.9018, -122.5022], ...BLITHEDALE_AVENUE,
     ],
     cues: [
-      { atS: 48, text: "Full tank here. Just off the ferry in Tiburon ⛴️" },
+      { atS: 48, text: "Full tank here, I filled up in Tiburon ⛽" },
       { atS: 150, clipIndex: Clip.COPY_THAT },
     ],
     arrivalText: "Here! Who ordered already?",
