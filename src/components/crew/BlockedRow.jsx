@@ -4,9 +4,8 @@ import metrics from "@assets/metrics";
 import palette from "@assets/palette";
 import useMemberModeration from "@hooks/useMemberModeration";
 import { selectMember, selectMemberName } from "@redux/selectors/memberSelectors";
-import AppText from "../AppText";
-import Avatar from "../Avatar";
 import Button from "../Button";
+import MemberSummary from "./MemberSummary";
 
 const BlockedRow = ({ tripId, userId }) => {
   const member = useSelector((state) => selectMember(state, tripId, userId));
@@ -16,16 +15,18 @@ const BlockedRow = ({ tripId, userId }) => {
 
   return (
     <View style={styles.row}>
-      <Avatar name={member.displayName} color={palette.textMuted} />
-      <AppText variant="bodyMedium" style={styles.name}>
-        {name}
-      </AppText>
-      <Button
-        title="Unblock"
-        aria-label={`Unblock ${name}`}
-        variant="secondary"
-        size="small"
-        onPress={unblockMember}
+      <MemberSummary
+        tripId={tripId}
+        member={{ ...member, color: palette.textMuted }}
+        accessory={
+          <Button
+            title="Unblock"
+            aria-label={`Unblock ${name}`}
+            variant="secondary"
+            size="small"
+            onPress={unblockMember}
+          />
+        }
       />
     </View>
   );
@@ -36,11 +37,8 @@ export default BlockedRow;
 const styles = StyleSheet.create({
   row: {
     minHeight: 66,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 12,
+    justifyContent: "center",
     paddingHorizontal: metrics.gutter + 2,
     paddingVertical: 8,
   },
-  name: { flex: 1 },
 });

@@ -3,7 +3,8 @@ import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 import metrics from "@assets/metrics";
 import useMemberModeration from "@hooks/useMemberModeration";
-import { selectCrewMember } from "@redux/selectors/crewSelectors";
+import useServerTime from "@hooks/useServerTime";
+import { selectCrewMember, selectIsFixStale } from "@redux/selectors/crewSelectors";
 import { selectIsTripOwner } from "@redux/selectors/tripSelectors";
 import { selectUserId } from "@redux/slices/sessionSlice";
 import Button from "../Button";
@@ -12,8 +13,12 @@ import MemberStatistics from "./MemberStatistics";
 import MemberSummary from "./MemberSummary";
 import RouteButtons from "./RouteButtons";
 
+const AGE_UPDATE_INTERVAL_MS = 1000;
+
 /** The member sheet's content. It calls `onClose` when the member leaves, and before a dialog. */
 const MemberDetails = ({ tripId, userId, onClose }) => {
+  const serverTime = useServerTime(AGE_UPDATE_INTERVAL_MS);
+  const isStale = useSelector((state) => selectIsFixStale(state, tripId, userId, serverTime));
   const member = useSelector((state) => selectCrewMember(state, tripId, userId));
   const caption = useSelector((state) => selectSheetCaption(state, tripId, userId));
   const isOwnMember = useSelector((state) => selectUserId(state) === userId);
@@ -41,8 +46,8 @@ const MemberDetails = ({ tripId, userId, onClose }) => {
   return (
     <View testID="member-details" style={styles.details}>
       <MemberSummary tripId={tripId} member={member} caption={caption} isHeading />
-      <MemberStatistics tripId={tripId} userId={userId} />
-      {!isOwnMember && <RouteButtons tripId={tripId} member={member} />}
+      <MemberStatistics userId={userId} serverTime={serverTime} isStale={isStale} />
+      {!isOwnMember && <RouteButtons tripId={tripId} userId={userId} isStale={isStale} />}
       {!isOwnMember && isTripOwner && (
         <View style={styles.ownerActions}>
           {renderOwnerAction("Remove", removeMember)}

@@ -2,37 +2,34 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSelector } from "react-redux";
 import metrics from "@assets/metrics";
 import palette from "@assets/palette";
-import useServerTime from "@hooks/useServerTime";
 import { selectMemberDistanceM } from "@redux/selectors/crewSelectors";
-import { selectTrip } from "@redux/selectors/tripSelectors";
 import { selectFix } from "@redux/slices/locationSlice";
 import { selectUserId } from "@redux/slices/sessionSlice";
 import { formatAge } from "@utils/formatDuration";
 import { formatDistance, formatSpeed } from "@utils/formatMeasurement";
-import isFixStale from "@utils/isFixStale";
 import AppText from "../AppText";
+import { NEARBY_DISTANCE_M } from "./captionSelectors";
 
-const AGE_UPDATE_INTERVAL_MS = 1000;
 const MIN_TILE_WIDTH = 80;
 /** formatDistance rounds a smaller value to zero. */
 const MIN_DISPLAYED_ACCURACY_M = 10;
 
 const capitalize = (text) => text[0].toUpperCase() + text.slice(1);
+const describeDistance = (distanceM) =>
+  distanceM < NEARBY_DISTANCE_M ? "Nearby" : formatDistance(distanceM);
 
 /** A member's distance, speed and last fix. The user's own sheet has accuracy instead of distance. */
-const MemberStatistics = ({ tripId, userId }) => {
+const MemberStatistics = ({ userId, serverTime, isStale }) => {
   const { fontScale } = useWindowDimensions();
-  const serverTime = useServerTime(AGE_UPDATE_INTERVAL_MS);
   const fix = useSelector((state) => selectFix(state, userId));
-  const mode = useSelector((state) => selectTrip(state, tripId)?.mode);
   const distanceM = useSelector((state) => selectMemberDistanceM(state, userId));
   const isOwnMember = useSelector((state) => selectUserId(state) === userId);
-  const hasCurrentSpeed = fix && fix.speedMps !== null && !isFixStale(fix, mode, serverTime);
+  const hasCurrentSpeed = fix && fix.speedMps !== null && !isStale;
 
   const statistics = [
     isOwnMember
       ? ["Accuracy", fix && `±${formatDistance(Math.max(fix.accuracyM, MIN_DISPLAYED_ACCURACY_M))}`]
-      : ["Distance", distanceM !== null && formatDistance(distanceM)],
+      : ["Distance", distanceM !== null && describeDistance(distanceM)],
     ["Speed", hasCurrentSpeed && formatSpeed(fix.speedMps)],
     ["Last seen", fix && capitalize(formatAge(serverTime - fix.at))],
   ];

@@ -7,11 +7,14 @@ import AppText from "../AppText";
 import Avatar from "../Avatar";
 import StatusChip from "./StatusChip";
 
-const MIN_TEXT_WIDTH = 100;
+const MIN_TEXT_WIDTH = 108;
 const LARGE_AVATAR_SIZE = 56;
 
-/** A member's avatar, name, `caption` and status. At large text sizes the status wraps below. */
-const MemberSummary = ({ tripId, member, caption, isHeading = false }) => {
+/**
+ * A member's avatar, name, `caption` and `accessory`, which defaults to the status chip and wraps
+ * below text that needs the width.
+ */
+const MemberSummary = ({ tripId, member, caption, accessory, isHeading = false }) => {
   const name = useSelector((state) => selectMemberName(state, tripId, member.userId));
   const isOwnMember = useSelector((state) => selectUserId(state) === member.userId);
   const { fontScale } = useWindowDimensions();
@@ -24,7 +27,7 @@ const MemberSummary = ({ tripId, member, caption, isHeading = false }) => {
         size={isHeading ? LARGE_AVATAR_SIZE : undefined}
       />
       <View style={styles.content}>
-        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+        <View style={[styles.text, !isHeading && { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <AppText
             variant={isHeading ? "title" : "bodyMedium"}
             {...(isHeading && { role: "heading", "aria-level": 2 })}
@@ -37,7 +40,7 @@ const MemberSummary = ({ tripId, member, caption, isHeading = false }) => {
             </AppText>
           )}
         </View>
-        <StatusChip member={member} />
+        {accessory ?? <StatusChip member={member} />}
       </View>
     </View>
   );

@@ -3,7 +3,6 @@ import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSelector, useStore } from "react-redux";
 import palette from "@assets/palette";
-import { MemberStatus } from "@common/protocol";
 import useServices from "@hooks/useServices";
 import { selectMemberName } from "@redux/selectors/memberSelectors";
 import { selectTrip } from "@redux/selectors/tripSelectors";
@@ -13,7 +12,7 @@ import AppText from "../AppText";
 import Button from "../Button";
 
 /** One button for each navigation app, which opens a route to the member's newest fix. */
-const RouteButtons = ({ tripId, member: { userId, status } }) => {
+const RouteButtons = ({ tripId, userId, isStale }) => {
   const store = useStore();
   const { routeApps, crashReporter } = useServices();
   const name = useSelector((state) => selectMemberName(state, tripId, userId));
@@ -43,12 +42,11 @@ const RouteButtons = ({ tripId, member: { userId, status } }) => {
   const unavailableText =
     (!hasFix && `You can get a route once ${name} shares a location.`) ||
     (appNames?.length === 0 && "Install Google Maps or Waze to get a route.");
-  const isLastKnown = hasFix && status === MemberStatus.OFFLINE;
 
   return (
     <View style={styles.section}>
       <AppText role="heading" aria-level={3} variant="label">
-        {isLastKnown ? `Route to where ${name} was last seen` : `Route to ${name}`}
+        {isStale ? `Route to where ${name} was last seen` : `Route to ${name}`}
       </AppText>
       {unavailableText ? (
         <AppText variant="small" color={palette.textMuted}>

@@ -1,6 +1,7 @@
 import { MemberStatus } from "@common/protocol";
 import {
   selectCrewMember,
+  selectIsFixStale,
   selectMemberDistanceM,
   selectRemainingDistanceM,
 } from "@redux/selectors/crewSelectors";
@@ -10,17 +11,19 @@ import { selectUserId } from "@redux/slices/sessionSlice";
 import { selectSpeakerId } from "@redux/slices/voiceSlice";
 import { formatAge } from "@utils/formatDuration";
 import { formatDistance } from "@utils/formatMeasurement";
-import isFixStale from "@utils/isFixStale";
 
 /** A shorter distance between two members is within the error of their fixes. */
-const NEARBY_DISTANCE_M = 25;
+export const NEARBY_DISTANCE_M = 25;
 
 const joinParts = (member, ...parts) =>
   [member.role === "owner" && "Owner", ...parts].filter(Boolean).join(" · ");
 
+/** Uses no-break spaces, so that a narrow row wraps before this text and not inside it. */
+const describeLastSpeech = (ageMs) => `spoke ${formatAge(ageMs)}`.replaceAll(" ", "\u00A0");
+
 const describeMissingFix = ({ locationEnabled, status }) => {
   if (!locationEnabled) return "Can still talk and chat";
-  return status === MemberStatus.OFFLINE ? "No location yet" : "Finding location…";
+  return status === MemberStatus.OFFLINE ? "No recent location" : "Finding location…";
 };
 
 const describeRemainingDistance = (state, tripId, member, suffix) => {
@@ -34,7 +37,7 @@ const describeRemainingDistance = (state, tripId, member, suffix) => {
 const describePosition = (state, tripId, member, serverTime) => {
   const fix = selectFix(state, member.userId);
   if (!fix) return describeMissingFix(member);
-  if (isFixStale(fix, selectTrip(state, tripId).mode, serverTime)) {
+  if (selectIsFixStale(state, tripId, member.userId, serverTime)) {
     return `Last seen ${formatAge(serverTime - fix.at)}`;
   }
   const isOwnMember = member.userId === selectUserId(state);
@@ -53,7 +56,7 @@ export const selectRowCaption = (state, tripId, userId, serverTime) => {
   return joinParts(
     member,
     describePosition(state, tripId, member, serverTime),
-    member.lastSpokeAt && `spoke ${formatAge(serverTime - member.lastSpokeAt)}`,
+    member.lastSpokeAt && describeLastSpeech(serverTime - member.lastSpokeAt),
   );
 };
 

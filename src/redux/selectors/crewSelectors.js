@@ -1,8 +1,10 @@
 import { createSelector } from "@reduxjs/toolkit";
 import { getDistance } from "geolib";
-import { selectFix, selectIsLocationOff } from "../slices/locationSlice";
+import isFixStale from "@utils/isFixStale";
+import { selectFix, selectIsLocationOff, selectIsWatchStalled } from "../slices/locationSlice";
 import { selectUserId } from "../slices/sessionSlice";
 import { selectSpeakerId } from "../slices/voiceSlice";
+import { selectOwnFix } from "./mapSelectors";
 import {
   selectActiveMembers,
   selectMember,
@@ -41,11 +43,19 @@ export const selectCrewMember = createSelector(
   (member, isOff) => member && { ...member, locationEnabled: member.locationEnabled && !isOff },
 );
 
+export const selectIsFixStale = (state, tripId, userId, serverTime) => {
+  const fix = selectFix(state, userId);
+  const trip = selectTrip(state, tripId);
+  return Boolean(fix && trip) && isFixStale(fix, trip.mode, serverTime);
+};
+
 const measureDistanceM = (from, to) => (from && to ? getDistance(from, to) : null);
 
-/** The straight-line distance from the user to a member, or null if either has no fix. */
+/** The straight-line distance from the user's current position to a member's fix, or null. */
 export const selectMemberDistanceM = (state, userId) =>
-  measureDistanceM(selectFix(state, selectUserId(state)), selectFix(state, userId));
+  selectIsWatchStalled(state)
+    ? null
+    : measureDistanceM(selectOwnFix(state), selectFix(state, userId));
 
 /** The straight-line distance from a member to the destination, or null if either is unknown. */
 export const selectRemainingDistanceM = (state, tripId, userId) =>
