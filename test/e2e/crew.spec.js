@@ -1,6 +1,7 @@
 import { connectMember, getCrewRow, openTab } from "./support/crew.js";
 import expectNoSeriousViolations from "./support/expectNoSeriousViolations.js";
 import { expect, test } from "./support/fixtures.js";
+import { getButton, getHeading } from "./support/phoneScreens.js";
 
 const DESTINATION = { name: "Mill Valley", lat: 37.90604, lon: -122.54498 };
 const FIX = { lat: 37.8, lon: -122.46, speedMps: 17.2 };
@@ -12,7 +13,7 @@ const recordOpenedUrls = ({ page }) =>
     window.open = (url) => window.openedUrls.push(url);
   });
 
-test("the owner opens a member's sheet, blocks them with a new code and unblocks them", async ({
+test("the owner opens member sheets, removes one member, and blocks and unblocks another", async ({
   server,
   openOwnerTrip,
 }) => {
@@ -20,7 +21,7 @@ test("the owner opens a member's sheet, blocks them with a new code and unblocks
     trip: { destination: DESTINATION },
     locale: "de-DE",
   });
-  const pressButton = (name) => page.getByRole("button", { name, exact: true }).click();
+  const pressButton = (name) => getButton(page, name).click();
   const socket = await connectMember(server.url, trip, "Ria");
   socket.sendFix(FIX);
 
@@ -33,21 +34,31 @@ test("the owner opens a member's sheet, blocks them with a new code and unblocks
   await sheet.getByRole("button", { name: "Dismiss" }).click({ position: { x: 20, y: 200 } });
   await expect(sheet).toHaveCount(0);
 
+  const tomSocket = await connectMember(server.url, trip, "Tom");
   await openTab(page, "Crew");
+  await getCrewRow(page, "Tom").click();
+  await pressButton("Remove");
+  await expect(getHeading(page, "Remove Tom?")).toBeVisible();
+  expect(tomSocket.closeCode).toBeNull();
+  await pressButton("Remove");
+  expect(await tomSocket.closed).toBe(4403);
+  await expect(getCrewRow(page, "Tom")).toHaveCount(0);
+  await expect(getHeading(page, "Blocked")).toHaveCount(0);
+
   await getCrewRow(page, "Ria").click();
   await pressButton("Block");
-  await expect(page.getByRole("heading", { name: "Block Ria?" })).toBeVisible();
+  await expect(getHeading(page, "Block Ria?")).toBeVisible();
   await pressButton("Block");
   expect(await socket.closed).toBe(4403);
   await pressButton("New code");
   await expect(page.getByTestId("crew-list")).toContainText(
     new RegExp(`the code (?!${trip.code})`),
   );
-  await expect(page.getByRole("heading", { name: "Blocked" })).toBeVisible();
+  await expect(getHeading(page, "Blocked")).toBeVisible();
   await expectNoSeriousViolations(page);
 
   await pressButton("Unblock Ria");
-  await expect(page.getByRole("heading", { name: "Blocked" })).toHaveCount(0);
+  await expect(getHeading(page, "Blocked")).toHaveCount(0);
 });
 
 test("the join page uses miles in the US, and opens walking routes in Hike mode", async ({
@@ -63,6 +74,7 @@ test("the join page uses miles in the US, and opens walking routes in Hike mode"
   await getCrewRow(page, "Jo").click();
   const buttons = page.getByTestId("member-details").getByRole("button");
   await expect(buttons).toHaveText(["Apple Maps", "Google Maps", "Waze"]);
+  await expectNoSeriousViolations(page);
   for (const button of await buttons.all()) await button.click();
   expect(await page.evaluate(() => window.openedUrls)).toEqual([
     "https://maps.apple.com/?daddr=37.80000,-122.46000&dirflg=w",

@@ -4,8 +4,10 @@ import moveNorth from "../support/moveNorth.js";
 import { getCrewRow, openTab } from "./support/crew.js";
 import expectNoSeriousViolations from "./support/expectNoSeriousViolations.js";
 import { expect, test } from "./support/fixtures.js";
+import { getButton, getField, getHeading, getToast } from "./support/phoneScreens.js";
 
 const DESTINATION = { name: "Mill Valley", lat: 37.90604, lon: -122.54498 };
+const START_POSITION = moveNorth(DESTINATION, 6000);
 
 const getMarker = (page, name) => page.getByRole("button", { name: new RegExp(`^${name}, `) });
 const pressDialogButton = (page, name) =>
@@ -44,86 +46,107 @@ const expectWatchStopped = async (page) => {
   expect(await readRequestCount()).toBe(requestCount);
 };
 
-test("acceptance checks 4, 5 and 9: Ria appears on the map, arrives and leaves", async ({
-  server,
+test("acceptance check 4: Ria joins without an account, and her marker appears within 10 s", async ({
+  openOwnerTrip,
+  openJoinPage,
+}) => {
+  const owner = await openOwnerTrip({ trip: { mode: "drive" } });
+  const { page } = await openJoinPage({ position: START_POSITION });
+  await getField(page, "Trip code").fill(owner.trip.code);
+  await getField(page, "Your name").fill("Ria");
+  await getButton(page, "Join trip").click();
+
+  await expect(getMarker(owner.page, "Ria")).toBeInViewport({ timeout: 10_000 });
+});
+
+test("acceptance check 5: within 100 m of the destination, a member is Arrived on all devices", async ({
   openOwnerTrip,
   joinInBrowser,
 }) => {
-  const owner = await openOwnerTrip({ trip: { mode: "drive", destination: DESTINATION } });
-  const ria = await joinInBrowser(owner.trip, {
-    position: moveNorth(DESTINATION, 6000),
-    prepare: instrumentPage,
+  const owner = await openOwnerTrip({ trip: { destination: DESTINATION } });
+  const ria = await joinInBrowser(owner.trip, { position: START_POSITION });
+  await expect(getMarker(owner.page, "Ria")).toHaveAccessibleName("Ria, On the way");
+
+  await ria.setPosition(moveNorth(DESTINATION, 100));
+  await expect(getMarker(owner.page, "Ria")).toHaveAccessibleName("Ria, Arrived");
+  await expect(owner.page.getByText("1 of 2 arrived").filter({ visible: true })).toBeVisible();
+  await openTab(ria.page, "Crew");
+  await expect(getCrewRow(ria.page, "Ria (you)")).toContainText("Arrived");
+
+  await test.step("a phone on the Home screen keeps sharing", async () => {
+    await getButton(owner.page, "Back").click();
+    await expect(owner.page.getByText("Sharing location")).toBeVisible();
+    await owner.setPosition(DESTINATION);
+    await expect(getCrewRow(ria.page, "Jo")).toContainText("Arrived");
   });
-
-  await test.step("acceptance check 4: her marker appears within 10 s", () =>
-    expect(getMarker(owner.page, "Ria")).toHaveAccessibleName("Ria, On the way", {
-      timeout: 10_000,
-    }));
-
-  await test.step("acceptance check 5: within 100 m she is Arrived on all devices", async () => {
-    await ria.setPosition(moveNorth(DESTINATION, 100));
-    await expect(getMarker(owner.page, "Ria")).toHaveAccessibleName("Ria, Arrived");
-    await expect(owner.page.getByText("1 of 2 arrived")).toBeVisible();
-    await openTab(ria.page, "Crew");
-    await expect(getCrewRow(ria.page, "Ria (you)")).toContainText("Arrived");
-  });
-
-  await test.step("acceptance check 9: Leave removes her marker and her stored fix", async () => {
-    await expect.poll(() => listStoredLongitudes(server)).toContain(DESTINATION.lon);
-    await selectMenuItem(ria.page, "Leave");
-    await expect(ria.page.getByText("Leave this trip?")).toBeVisible();
-    await pressDialogButton(ria.page, "Leave");
-    await expect(getMarker(owner.page, "Ria")).toHaveCount(0);
-    await expectWatchStopped(ria.page);
-    expect(listStoredLongitudes(server)).not.toContain(DESTINATION.lon);
-  });
-});
-
-test("denied location is Location off until it is granted, and a pause survives a reload", async ({
-  server,
-  joinInBrowser,
-}) => {
-  const { owner, trip } = await server.createTrip();
-  const socket = await owner.connect(trip.id);
-  const { page, setPermissions } = await joinInBrowser(trip, { permissions: ["microphone"] });
-  const notice = page.getByTestId("location-notice").filter({ visible: true });
-
-  await expect(notice).toContainText("Location off");
-  await socket.waitForEvent("member.updated", ({ member }) => !member.locationEnabled);
-  await notice.getByRole("button", { name: "Turn on" }).click();
-  await expect(page.getByRole("dialog")).toContainText("set Location to Allow");
-  await pressDialogButton(page, "Try again");
-  await expect(page.getByText("Location is still blocked").first()).toBeVisible();
-
-  await openTab(page, "Chat");
-  await page.getByRole("textbox", { name: "Message the crew" }).fill("Still here");
-  await page.getByRole("button", { name: "Send" }).click();
-  await socket.waitForEvent("chat.message");
-  await openTab(page, "Crew");
-  await expect(getCrewRow(page, "Ria (you)")).toContainText("Location off");
-  await expect(page.getByRole("button", { name: /Hold/ })).toBeEnabled();
-  await expectNoSeriousViolations(page);
-
-  await setPermissions(["geolocation", "microphone"]);
-  await socket.waitForEvent("loc.update");
-  await expect(notice).toHaveCount(0);
-
-  await selectMenuItem(page, "Pause my location");
-  await socket.waitForEvent("loc.remove");
-  await socket.drainEvents();
-  await page.reload();
-  await expect(notice).toContainText("Location paused");
-  socket.sendFix(DESTINATION);
-  await expect(getMarker(page, "Jo")).toBeVisible();
-  expect((await owner.connect(trip.id)).snapshot.fixes).toHaveLength(1);
-
-  await notice.getByRole("button", { name: "Resume" }).click();
-  await socket.waitForEvent("member.updated", ({ member }) => member.locationEnabled);
-  await expect(getMarker(page, "You")).toBeVisible();
 });
 
 test.describe(() => {
-  test.use({ serverLimits: { fixBroadcastIntervalMs: 5 } });
+  test.use({ serverLimits: { fixBroadcastIntervalMs: 5, fixWriteIntervalMs: 50 } });
+
+  test("acceptance check 9: Leave removes the marker, and no further fix is stored", async ({
+    server,
+    joinInBrowser,
+  }) => {
+    const { trip } = await server.createTrip();
+    const tom = await joinInBrowser(trip, { displayName: "Tom" });
+    const ria = await joinInBrowser(trip, { position: START_POSITION, prepare: instrumentPage });
+    await expect(getMarker(tom.page, "Ria")).toBeVisible();
+    await expect.poll(() => listStoredLongitudes(server)).toContain(START_POSITION.lon);
+
+    await selectMenuItem(ria.page, "Leave");
+    await expect(getHeading(ria.page, "Leave this trip?")).toBeVisible();
+    await pressDialogButton(ria.page, "Leave");
+    await expect(getMarker(tom.page, "Ria")).toHaveCount(0);
+    await expect(getToast(tom.page, "Ria left")).toBeVisible();
+    await expectWatchStopped(ria.page);
+    // A shutdown writes every pending fix.
+    await server.restart();
+    expect(listStoredLongitudes(server)).not.toContain(START_POSITION.lon);
+  });
+
+  test("denied location is Location off until it is granted, and a pause survives a reload", async ({
+    server,
+    joinInBrowser,
+  }) => {
+    const { owner, trip } = await server.createTrip();
+    const socket = await owner.connect(trip.id);
+    const { page, setPermissions } = await joinInBrowser(trip, { permissions: ["microphone"] });
+    const notice = page.getByTestId("location-notice").filter({ visible: true });
+
+    await expect(notice).toContainText("Location off");
+    await socket.waitForEvent("member.updated", ({ member }) => !member.locationEnabled);
+    await notice.getByRole("button", { name: "Turn on" }).click();
+    await expect(page.getByRole("dialog")).toContainText("set Location to Allow");
+    await pressDialogButton(page, "Try again");
+    await expect(page.getByText("Location is still blocked").first()).toBeVisible();
+
+    await openTab(page, "Chat");
+    await page.getByRole("textbox", { name: "Message the crew" }).fill("Still here");
+    await page.getByRole("button", { name: "Send" }).click();
+    await socket.waitForEvent("chat.message");
+    await openTab(page, "Crew");
+    await expect(getCrewRow(page, "Ria (you)")).toContainText("Location off");
+    await expect(page.getByRole("button", { name: /Hold/ })).toBeEnabled();
+    await expectNoSeriousViolations(page);
+
+    await setPermissions(["geolocation", "microphone"]);
+    await socket.waitForEvent("loc.update");
+    await expect(notice).toHaveCount(0);
+
+    await selectMenuItem(page, "Pause my location");
+    await socket.waitForEvent("loc.remove");
+    await socket.drainEvents();
+    await page.reload();
+    await expect(notice).toContainText("Location paused");
+    socket.sendFix(DESTINATION);
+    await expect(getMarker(page, "Jo")).toBeVisible();
+    expect((await owner.connect(trip.id)).snapshot.fixes).toHaveLength(1);
+
+    await notice.getByRole("button", { name: "Resume" }).click();
+    await socket.waitForEvent("member.updated", ({ member }) => member.locationEnabled);
+    await expect(getMarker(page, "You")).toBeVisible();
+  });
 
   test("a parked browser is Idle after 6 minutes, and its watch stops at closesAt while offline", async ({
     server,
