@@ -1,30 +1,56 @@
-import { useEffect, useState } from "react";
+import { useCallback, useEffect, useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
-import { selectHistory, selectUnreadAfterSeq } from "@redux/selectors/chatSelectors";
+import {
+  selectHistory,
+  selectUnreadAfterSeq,
+  selectUnreadCount,
+} from "@redux/selectors/chatSelectors";
 import { messagesRead } from "@redux/slices/chatSlice";
 import useIsAppActive from "./useIsAppActive";
 
+const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 80, minimumViewTime: 300 };
+
 /**
- * Marks the messages of `tripId` as read while the user can see the end of the list. `dividerSeq` is
+ * Marks the messages of `tripId` as read up to the last one that the user has seen. `dividerSeq` is
  * the `seq` that the unread divider follows, or null. It stays after those messages have been read.
+ * Spread `viewabilityProps` onto the list.
  */
 const useReadPosition = ({ tripId, isAtEnd }) => {
   const dispatch = useDispatch();
-  const isReading = useIsAppActive() && isAtEnd;
+  const isAppActive = useIsAppActive();
   const latestSeq = useSelector((state) => selectHistory(state, tripId)?.latestSeq);
   const unreadAfterSeq = useSelector((state) => selectUnreadAfterSeq(state, tripId));
-  const hasUnreadMessages = unreadAfterSeq !== null;
+  const unreadCount = useSelector((state) => selectUnreadCount(state, tripId));
+  const hasUnreadMessages = unreadCount > 0;
+  const [hadUnreadMessages, setHadUnreadMessages] = useState(hasUnreadMessages);
   const [dividerSeq, setDividerSeq] = useState(unreadAfterSeq);
+  const [lastViewedSeq, setLastViewedSeq] = useState(0);
 
-  if (!isReading && hasUnreadMessages && dividerSeq !== unreadAfterSeq) {
-    setDividerSeq(unreadAfterSeq);
+  if (hasUnreadMessages !== hadUnreadMessages) {
+    setHadUnreadMessages(hasUnreadMessages);
+    // Live messages arrive one at a time, so several at once were missed while disconnected.
+    const isReadOnArrival = isAppActive && isAtEnd && unreadCount === 1;
+    if (hasUnreadMessages && !isReadOnArrival) setDividerSeq(unreadAfterSeq);
   }
 
+  const readSeq = isAtEnd ? latestSeq : lastViewedSeq;
   useEffect(() => {
-    if (isReading && hasUnreadMessages) dispatch(messagesRead({ tripId, seq: latestSeq }));
-  }, [dispatch, hasUnreadMessages, isReading, latestSeq, tripId]);
+    if (isAppActive && hasUnreadMessages) dispatch(messagesRead({ tripId, seq: readSeq }));
+  }, [dispatch, hasUnreadMessages, isAppActive, readSeq, tripId]);
 
-  return { dividerSeq, clearDivider: () => setDividerSeq(null) };
+  const handleViewableItemsChange = useCallback(({ viewableItems }) => {
+    const viewedSeqs = viewableItems.map(({ item }) => item?.seq ?? 0);
+    setLastViewedSeq((seq) => Math.max(seq, ...viewedSeqs));
+  }, []);
+
+  return {
+    dividerSeq,
+    clearDivider: () => setDividerSeq(null),
+    viewabilityProps: {
+      viewabilityConfig: VIEWABILITY_CONFIG,
+      onViewableItemsChanged: handleViewableItemsChange,
+    },
+  };
 };
 
 export default useReadPosition;

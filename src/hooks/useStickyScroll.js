@@ -4,6 +4,8 @@ import { useCallback, useRef, useState } from "react";
 const PIN_DISTANCE = 48;
 /** Scroll offsets and content sizes are rounded differently. */
 const ROUNDING_TOLERANCE = 2;
+/** `isNearStart` holds within this many list heights of the start. */
+const NEAR_START_THRESHOLD = 2;
 
 /**
  * Keeps a FlashList at its end while its content or size changes, until the user scrolls up.
@@ -23,7 +25,9 @@ const useStickyScroll = ({ isInitiallyAtEnd }) => {
 
   const updateIsNearStart = useCallback(() => {
     const list = listRef.current;
-    setIsNearStart(list.getAbsoluteLastScrollOffset() < list.getWindowSize().height);
+    setIsNearStart(
+      list.getAbsoluteLastScrollOffset() < NEAR_START_THRESHOLD * list.getWindowSize().height,
+    );
   }, []);
 
   const keepAtEnd = useCallback(() => {
@@ -38,6 +42,8 @@ const useStickyScroll = ({ isInitiallyAtEnd }) => {
 
   const handleScroll = useCallback(
     ({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
+      // react-native-web repeats the last event from a timer, even after the list has unmounted.
+      if (!listRef.current) return;
       const distance = contentSize.height - layoutMeasurement.height - contentOffset.y;
       const offsetChange = contentOffset.y - positionRef.current.offset;
       positionRef.current.offset = contentOffset.y;

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 import metrics from "@assets/metrics";
 import palette from "@assets/palette";
+import AppText from "@components/AppText";
 import RequestError from "@components/RequestError";
 import useRequest from "@hooks/useRequest";
 import { selectHasMessages } from "@redux/selectors/chatSelectors";
@@ -45,6 +46,12 @@ const ChatPanel = ({ tripId, isVisible = true }) => {
       {!isReadOnly && (
         <MessageComposer tripId={tripId} onSend={() => listRef.current?.showLatestMessage()} />
       )}
+      {isReadOnly && hasMessages && (
+        <AppText variant="small" color={palette.textMuted} style={styles.readOnlyNote}>
+          {phase === TripPhase.ENDED ? "This trip has ended." : "You're no longer on this trip."}{" "}
+          The chat is read-only.
+        </AppText>
+      )}
     </View>
   );
 };
@@ -55,4 +62,10 @@ const styles = StyleSheet.create({
   panel: { flex: 1, backgroundColor: palette.surface },
   messages: { flex: 1 },
   error: { marginHorizontal: metrics.gutter, marginVertical: 8 },
+  readOnlyNote: {
+    padding: metrics.gutter,
+    borderTopWidth: 1,
+    borderTopColor: palette.border,
+    textAlign: "center",
+  },
 });

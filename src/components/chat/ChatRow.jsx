@@ -1,5 +1,6 @@
 import { memo } from "react";
 import { RowType } from "./buildChatRows";
+import ChatStartNote from "./ChatStartNote";
 import DaySeparator from "./DaySeparator";
 import FailedMessage from "./FailedMessage";
 import IncomingMessage from "./IncomingMessage";
@@ -11,6 +12,8 @@ import UnreadDivider from "./UnreadDivider";
 /** Takes the fields of a `buildChatRows` row as props, so that an unchanged row does not render. */
 const ChatRow = ({ type, ...rowProps }) => {
   switch (type) {
+    case RowType.START:
+      return <ChatStartNote />;
     case RowType.DAY:
       return <DaySeparator {...rowProps} />;
     case RowType.UNREAD:

@@ -1,10 +1,17 @@
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
+import AppText from "@components/AppText";
 import MessageText from "./MessageText";
 
 const CORNER_RADIUS = 18;
 const JOINED_CORNER_RADIUS = 6;
 
-/** `children`, the time and the delivery mark, follow the text on its line if they fit. */
+// Only a browser can float a view into the last line of a text that wraps.
+const HAS_FLOATING_DETAILS = Platform.OS === "web";
+
+/**
+ * `children`, the time and the delivery mark, follow the text on its line if they fit. Without
+ * `isInteractive`, as inside a button, the text has no links and is not selectable.
+ */
 const MessageBubble = ({
   text,
   backgroundColor,
@@ -17,11 +24,17 @@ const MessageBubble = ({
   const cornerStyle = isOwn
     ? { borderTopRightRadius: topRadius, borderBottomRightRadius: JOINED_CORNER_RADIUS }
     : { borderTopLeftRadius: topRadius, borderBottomLeftRadius: JOINED_CORNER_RADIUS };
+  const details = children && (
+    <View style={[styles.details, HAS_FLOATING_DETAILS && styles.floating]}>{children}</View>
+  );
 
   return (
     <View style={[styles.bubble, cornerStyle, { backgroundColor }]}>
-      <MessageText text={text} isInteractive={isInteractive} />
-      {children && <View style={styles.details}>{children}</View>}
+      <AppText selectable={isInteractive} style={styles.text}>
+        <MessageText text={text} hasLinks={isInteractive} />
+        {HAS_FLOATING_DETAILS && details}
+      </AppText>
+      {!HAS_FLOATING_DETAILS && details}
     </View>
   );
 };
@@ -42,5 +55,7 @@ const styles = StyleSheet.create({
     // Stacked combining marks would otherwise draw over other messages.
     overflow: "hidden",
   },
+  text: { maxWidth: "100%" },
   details: { marginLeft: "auto", flexDirection: "row", alignItems: "center", gap: 3 },
+  floating: { float: "right", marginLeft: 8, marginTop: 4 },
 });

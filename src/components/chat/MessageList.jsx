@@ -1,6 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
-import { useCallback, useImperativeHandle, useMemo, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { useCallback, useImperativeHandle, useMemo } from "react";
+import { Platform, StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 import useOlderMessages from "@hooks/useOlderMessages";
 import useReadPosition from "@hooks/useReadPosition";
@@ -15,10 +15,15 @@ import { selectIsSocketOffline } from "@redux/slices/connectionSlice";
 import { selectUserId } from "@redux/slices/sessionSlice";
 import buildChatRows, { RowType } from "./buildChatRows";
 import ChatRow from "./ChatRow";
-import HistoryHeader from "./HistoryHeader";
+import OlderMessagesStatus from "./OlderMessagesStatus";
+import OrderedCell from "./OrderedCell";
 import ScrollToLatestButton from "./ScrollToLatestButton";
 
 const CONTENT_POSITION = { startRenderingFromBottom: true };
+const PLATFORM_PROPS = Platform.select({
+  // The browser's scroll anchoring would compete with FlashList's.
+  web: { CellRendererComponent: OrderedCell, contentContainerStyle: { overflowAnchor: "none" } },
+});
 const getRowKey = ({ key }) => key;
 const getRowType = ({ type }) => type;
 
@@ -35,7 +40,7 @@ const MessageList = ({ tripId, isReadOnly, ref }) => {
   const { isAtEnd, isNearStart, scrollToEnd, listProps } = useStickyScroll({
     isInitiallyAtEnd: unreadCount === 0,
   });
-  const { dividerSeq, clearDivider } = useReadPosition({ tripId, isAtEnd });
+  const { dividerSeq, clearDivider, viewabilityProps } = useReadPosition({ tripId, isAtEnd });
   const { hasError, retryLoading } = useOlderMessages({ tripId, isNearStart });
 
   const rows = useMemo(
@@ -50,7 +55,8 @@ const MessageList = ({ tripId, isReadOnly, ref }) => {
       }),
     [dividerSeq, history, membersById, namesById, ownUserId, unsentMessages],
   );
-  const [dividerIndex] = useState(() => rows.findIndex(({ type }) => type === RowType.UNREAD));
+  // FlashList reapplies `initialScrollIndex` while it settles, and a page can arrive in that time.
+  const dividerIndex = rows.findIndex(({ type }) => type === RowType.UNREAD);
 
   useImperativeHandle(ref, () => ({
     showLatestMessage() {
@@ -69,7 +75,9 @@ const MessageList = ({ tripId, isReadOnly, ref }) => {
   return (
     <View style={styles.container}>
       <FlashList
+        {...PLATFORM_PROPS}
         {...listProps}
+        {...viewabilityProps}
         role="region"
         aria-label="Messages"
         tabIndex={0}
@@ -79,14 +87,14 @@ const MessageList = ({ tripId, isReadOnly, ref }) => {
         getItemType={getRowType}
         initialScrollIndex={dividerIndex === -1 ? undefined : dividerIndex}
         maintainVisibleContentPosition={CONTENT_POSITION}
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={
-          <HistoryHeader
-            hasOlderMessages={history?.hasOlderMessages ?? false}
-            hasError={hasError}
-            onRetry={retryLoading}
-          />
+          history?.hasOlderMessages ? (
+            <OlderMessagesStatus hasError={hasError} onRetry={retryLoading} />
+          ) : null
         }
+        ListHeaderComponentStyle={styles.header}
       />
       {!isAtEnd && <ScrollToLatestButton unreadCount={unreadCount} onPress={scrollToEnd} />}
     </View>
@@ -97,4 +105,6 @@ export default MessageList;
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
+  // An older page would fill a header's space with unmeasured rows, which FlashList would anchor to.
+  header: { position: "absolute", top: 8, alignSelf: "center", maxWidth: "100%", zIndex: 1 },
 });

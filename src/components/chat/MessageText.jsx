@@ -1,14 +1,12 @@
 import { memo } from "react";
 import { Linking, Platform, StyleSheet, Text } from "react-native";
 import { useDispatch } from "react-redux";
-import AppText from "@components/AppText";
 import { displayToast } from "@redux/slices/toastSlice";
 import splitLinks from "@utils/splitLinks";
 
-/** Without `isInteractive`, as inside a button, the text has no links and is not selectable. */
-const MessageText = ({ text, isInteractive }) => {
+const MessageText = ({ text, hasLinks }) => {
   const dispatch = useDispatch();
-  const segments = isInteractive ? splitLinks(text) : [{ text }];
+  const segments = hasLinks ? splitLinks(text) : [{ text }];
 
   const openLink = (url) =>
     Linking.openURL(url).catch(() =>
@@ -22,7 +20,7 @@ const MessageText = ({ text, isInteractive }) => {
       : { onPress: () => openLink(url) };
 
   return (
-    <AppText testID="chat-message-text" selectable={isInteractive} style={styles.text}>
+    <Text testID="chat-message-text">
       {segments.map((segment, index) =>
         segment.url ? (
           <Text key={index} role="link" style={styles.link} {...getLinkProps(segment.url)}>
@@ -32,13 +30,12 @@ const MessageText = ({ text, isInteractive }) => {
           segment.text
         ),
       )}
-    </AppText>
+    </Text>
   );
 };
 
 export default memo(MessageText);
 
 const styles = StyleSheet.create({
-  text: { maxWidth: "100%" },
   link: { fontWeight: "500", textDecorationLine: "underline" },
 });

@@ -2,6 +2,7 @@ import { hasMissedMessages } from "@realtime/chatHistory";
 import { DeliveryState } from "@redux/slices/chatSlice";
 
 export const RowType = Object.freeze({
+  START: "start",
   DAY: "day",
   UNREAD: "unread",
   GAP: "gap",
@@ -32,7 +33,7 @@ const buildChatRows = ({
   unreadAfterSeq,
 }) => {
   const sentMessages = (history?.messages ?? []).filter(({ userId }) => membersById[userId]);
-  const rows = [];
+  const rows = history?.hasOlderMessages === false ? [{ type: RowType.START, key: "start" }] : [];
   let gapAfterSeq = history && hasMissedMessages(history) ? history.lastContiguousSeq : Infinity;
   let dividerAfterSeq = unreadAfterSeq ?? Infinity;
   let latestDayStart = -Infinity;
@@ -76,6 +77,7 @@ const buildChatRows = ({
       key,
       userId,
       clientId,
+      seq,
       text,
       time,
       deliveryState,

@@ -49,7 +49,7 @@ test("a group ends at another sender, a pause or midnight", () => {
     createMessage(5, "ria", midnight - 1),
     createMessage(6, "ria", midnight),
   ]);
-  expect(describeRows(rows)).toBe("day Jo (M1 M2) Jo (M3) Jo (M4) (M5) day (M6)");
+  expect(describeRows(rows)).toBe("start day Jo (M1 M2) Jo (M3) Jo (M4) (M5) day (M6)");
 });
 
 test("unsent messages come last, and one queued on an earlier day adds no separator", () => {
@@ -59,7 +59,7 @@ test("unsent messages come last, and one queued on an earlier day adds no separa
     createUnsentMessage("C", "pending"),
   ];
   expect(describeRows(buildRows([createMessage(1, "jo")], { unsentMessages }))).toBe(
-    "day Jo (M1) (A) (B C)",
+    "start day Jo (M1) (A) (B C)",
   );
   expect(describeRows(buildRows([], { history: undefined, unsentMessages }))).toBe(
     "day (A) day (B C)",
@@ -77,7 +77,7 @@ test("the unread divider precedes the first incoming message above unreadAfterSe
     createMessage(index + 1, userId),
   );
   expect(describeRows(buildRows(messages, { unreadAfterSeq: 1 }))).toBe(
-    "day Jo (M1) (M2) unread Jo (M3 M4)",
+    "start day Jo (M1) (M2) unread Jo (M3 M4)",
   );
 });
 
@@ -88,12 +88,12 @@ test("a gap row marks missed messages, and a hole in seq does not", () => {
     messages: [createMessage(90, "jo")],
     hasMore: true,
   });
-  expect(describeRows(buildRows([], { history }))).toBe("day Jo (M1 M4) gap Jo (M90)");
+  expect(describeRows(buildRows([], { history }))).toBe("start day Jo (M1 M4) gap Jo (M90)");
 });
 
 test("a message whose author is not a member is hidden", () => {
   expect(describeRows(buildRows([createMessage(1, "deleted"), createMessage(2, "jo")]))).toBe(
-    "day Jo (M2)",
+    "start day Jo (M2)",
   );
 });
 

@@ -65,9 +65,9 @@ export const selectUnreadCount = (state, tripId) => selectUnreadMessages(state, 
 export const selectUnreadAfterSeq = (state, tripId) => {
   const [firstUnreadMessage] = selectUnreadMessages(state, tripId);
   if (!firstUnreadMessage) return null;
-  const loadedSeq = Math.min(
-    firstUnreadMessage.seq - 1,
-    selectHistory(state, tripId).lastContiguousSeq,
+  // With no read position, messages from before the user joined precede the unread ones.
+  return (
+    selectLastReadSeq(state, tripId) ||
+    Math.min(firstUnreadMessage.seq - 1, selectHistory(state, tripId).lastContiguousSeq)
   );
-  return Math.max(loadedSeq, selectLastReadSeq(state, tripId));
 };
