@@ -22,6 +22,9 @@ export default defineConfig({
       args: [
         "--disable-gpu",
         "--disable-quic",
+        "--no-proxy-server",
+        // Unlike 127.0.0.1, a .test host is an insecure origin.
+        "--host-resolver-rules=MAP *.test 127.0.0.1",
         "--use-fake-device-for-media-stream",
         `--use-file-for-fake-audio-capture=${path.join(supportDirectory, "speech.wav")}`,
       ],

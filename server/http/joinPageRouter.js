@@ -15,25 +15,21 @@ const EMPTY_STYLE_HASH = "'sha256-47DEQpj8HBSa+/TImW+5JCeuQeRkm5NMpJWZG3hSuFU='"
 
 const createPolicyMiddleware = ({ googleMapsWebApiKey }) => {
   const tileOrigins = googleMapsWebApiKey ? [GOOGLE_TILE_ORIGIN] : [];
-  return [
-    helmet.contentSecurityPolicy({
-      // The defaults include upgrade-insecure-requests, which breaks the page over plain HTTP.
-      useDefaults: false,
-      directives: {
-        defaultSrc: "'none'",
-        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
-        styleSrc: ["'self'", EMPTY_STYLE_HASH],
-        fontSrc: "'self'",
-        imgSrc: ["'self'", "data:", ...tileOrigins],
-        connectSrc: ["'self'", ...tileOrigins],
-        baseUri: "'none'",
-        formAction: "'none'",
-        frameAncestors: "'none'",
-      },
-    }),
-    // The page's path holds the join code.
-    helmet.referrerPolicy({ policy: "no-referrer" }),
-  ];
+  return helmet.contentSecurityPolicy({
+    // The defaults include upgrade-insecure-requests, which breaks the page over plain HTTP.
+    useDefaults: false,
+    directives: {
+      defaultSrc: "'none'",
+      scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+      styleSrc: ["'self'", EMPTY_STYLE_HASH],
+      fontSrc: "'self'",
+      imgSrc: ["'self'", "data:", ...tileOrigins],
+      connectSrc: ["'self'", ...tileOrigins],
+      baseUri: "'none'",
+      formAction: "'none'",
+      frameAncestors: "'none'",
+    },
+  });
 };
 
 /** Serves the build of web/ in `config.webDirectory`. The page is the same for every code. */
@@ -67,6 +63,11 @@ export const createJoinPageRouter = ({ config }) => {
       serveStatic: { immutable: true, maxAge: "1y" },
     }),
   );
-  router.get(/^\/[\w-]+\.(?:png|svg)$/, express.static(webDirectory, { maxAge: "1d" }));
+  router.get(
+    /^\/[\w-]+\.png$/,
+    // A messenger's web client embeds the icon and the link preview's image.
+    helmet.crossOriginResourcePolicy({ policy: "cross-origin" }),
+    express.static(webDirectory, { maxAge: "1d" }),
+  );
   return router;
 };

@@ -5,7 +5,7 @@ import Button from "@components/Button";
 import EmptyState from "@components/EmptyState";
 import useDocumentTitle from "../hooks/useDocumentTitle";
 
-const TITLE = "Open in another tab";
+const TITLE = "Already open in another tab";
 
 const InactiveTabView = ({ onActivate }) => {
   useDocumentTitle(TITLE);

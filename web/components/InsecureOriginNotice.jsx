@@ -4,11 +4,13 @@ import metrics from "@assets/metrics";
 import palette from "@assets/palette";
 import AppText from "@components/AppText";
 
-const InsecureOriginNotice = ({ style }) => (
-  <View role="note" style={[styles.notice, style]}>
+export const INSECURE_ORIGIN_TEXT = "Location and voice need HTTPS";
+
+const InsecureOriginNotice = () => (
+  <View role="note" style={styles.notice}>
     <LockOpen size={20} color={palette.primary} />
     <View style={styles.text}>
-      <AppText variant="label">Location and voice need HTTPS</AppText>
+      <AppText variant="label">{INSECURE_ORIGIN_TEXT}</AppText>
       <AppText variant="caption">On this link you can still see the map, listen and chat.</AppText>
     </View>
   </View>

@@ -3,23 +3,28 @@ import appIconUrl from "@assets/appIcon.svg";
 import palette from "@assets/palette";
 import AppText from "@components/AppText";
 
-const ICON_SIZE = 52;
+/** The app's icon and name. Without `caption` it is small enough for a top bar. */
+const Wordmark = ({ caption }) => {
+  const iconSize = caption ? 52 : 32;
 
-const Wordmark = ({ caption }) => (
-  <View style={styles.row}>
-    <img src={appIconUrl} alt="" width={ICON_SIZE} height={ICON_SIZE} />
-    <View style={styles.text}>
-      <AppText variant="title">Roamcall</AppText>
-      <AppText variant="small" color={palette.textMuted}>
-        {caption}
-      </AppText>
+  return (
+    <View style={[styles.row, { gap: iconSize / 4 }]}>
+      <img src={appIconUrl} alt="" width={iconSize} height={iconSize} />
+      <View style={styles.text}>
+        <AppText variant={caption ? "title" : "heading"}>Roamcall</AppText>
+        {caption && (
+          <AppText variant="small" color={palette.textMuted}>
+            {caption}
+          </AppText>
+        )}
+      </View>
     </View>
-  </View>
-);
+  );
+};
 
 export default Wordmark;
 
 const styles = StyleSheet.create({
-  row: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: 12 },
+  row: { flexShrink: 1, flexDirection: "row", alignItems: "center" },
   text: { flexShrink: 1 },
 });

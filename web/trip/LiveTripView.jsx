@@ -1,4 +1,6 @@
 import { useCallback, useEffect, useState } from "react";
+import { StyleSheet } from "react-native";
+import Button from "@components/Button";
 import MemberDetails from "@components/crew/MemberDetails";
 import SheetModal from "@components/layout/SheetModal";
 import useServices from "@hooks/useServices";
@@ -31,9 +33,19 @@ const LiveTripView = ({ tripId }) => {
         onClose={closeMemberDetails}
       >
         <MemberDetails tripId={tripId} userId={selectedUserId} onClose={closeMemberDetails} />
+        <Button
+          title="Close"
+          variant="text"
+          onPress={closeMemberDetails}
+          style={styles.closeButton}
+        />
       </SheetModal>
     </>
   );
 };
 
 export default LiveTripView;
+
+const styles = StyleSheet.create({
+  closeButton: { marginTop: 8, marginBottom: -8 },
+});

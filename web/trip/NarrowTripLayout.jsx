@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import TripChatTab from "@components/trip/TripChatTab";
 import TripCrewTab from "@components/trip/TripCrewTab";
@@ -18,12 +18,16 @@ const MIN_HEIGHT_WITH_TAB_BAR = 480;
 const NarrowTripLayout = ({ tripId, activeTab, onSelectTab, onSelectMember }) => {
   const { hasHardwareKeyboard } = useServices();
   const [hasTabBar, setHasTabBar] = useState(true);
+  const heightRef = useRef(0);
   const isChatActive = activeTab === routeNames.TRIP_CHAT;
 
-  const handleLayout = ({ nativeEvent: { layout } }) =>
-    setHasTabBar(
-      layout.height >= MIN_HEIGHT_WITH_TAB_BAR || !document.activeElement.matches("textarea"),
-    );
+  // The composer can keep the focus after the keyboard has closed, so the focus alone is not enough.
+  const handleLayout = ({ nativeEvent: { layout } }) => {
+    const hasKeyboardOpened =
+      layout.height < heightRef.current && document.activeElement.matches("textarea");
+    heightRef.current = layout.height;
+    setHasTabBar(!hasKeyboardOpened || layout.height >= MIN_HEIGHT_WITH_TAB_BAR);
+  };
 
   const renderHeader = (isFloating) => (
     <TripHeader tripId={tripId} isFloating={isFloating}>

@@ -9,6 +9,11 @@ const DEFAULT_TRIP = { name: "Coast weekend", displayName: "Jo" };
 
 const waitForTripScreen = ({ page }) => page.getByRole("tab", { name: /^Crew/ }).waitFor();
 
+export const submitJoinForm = async (page, displayName) => {
+  await page.getByRole("textbox", { name: "Your name" }).fill(displayName);
+  await page.getByRole("button", { name: "Join trip" }).click();
+};
+
 /**
  * Each `open...` and `join...` fixture opens one more device, takes the options of `openClient` and
  * resolves to its client. The option `prepare(client)` runs before the first page load.
@@ -85,8 +90,7 @@ export const test = base.extend({
   joinInBrowser: ({ openJoinPage }, use) =>
     use(async ({ code }, { displayName = "Ria", ...options } = {}) => {
       const client = await openJoinPage({ code, ...options });
-      await client.page.getByRole("textbox", { name: "Your name" }).fill(displayName);
-      await client.page.getByRole("button", { name: "Join trip" }).click();
+      await submitJoinForm(client.page, displayName);
       await waitForTripScreen(client);
       return client;
     }),
