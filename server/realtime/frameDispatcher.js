@@ -1,3 +1,4 @@
+import * as z from "zod/mini";
 import { chatSendSchema, locationFixSchema } from "../../common/eventSchemas.js";
 import {
   ClientEvent,
@@ -20,10 +21,13 @@ const parseJson = (payload) => {
   }
 };
 
-const withSchema = (schema, handleEvent) => (socket, event) => {
-  const result = schema.safeParse(event);
-  if (result.success) handleEvent(socket, result.data);
-  else socket.sendError(ErrorCode.INVALID_REQUEST, describeIssues(result.error, "frame"));
+const withSchema = (schema, handleEvent) => {
+  const compiledSchema = z.compile(schema, { strict: true });
+  return (socket, event) => {
+    const result = compiledSchema.safeParse(event);
+    if (result.success) handleEvent(socket, result.data);
+    else socket.sendError(ErrorCode.INVALID_REQUEST, describeIssues(result.error, "frame"));
+  };
 };
 
 /** Returns `dispatchFrame(socket, payload, isBinary)`, for a socket that is in a room. */
