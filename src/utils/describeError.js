@@ -4,7 +4,7 @@ import { ClientErrorCode } from "./clientErrorCodes";
 const ERROR_TEXTS = {
   [ClientErrorCode.NETWORK_UNAVAILABLE]: "No connection. Check your signal and try again.",
   [ClientErrorCode.REQUEST_TIMEOUT]: "This is taking too long. Check your signal and try again.",
-  [ClientErrorCode.STORE_FAILED]: "The store couldn't complete that.",
+  [ClientErrorCode.STORE_FAILED]: "There was a problem with the store.",
   [ClientErrorCode.RECEIPT_UPLOAD_FAILED]:
     "Your purchase isn't on your account yet. Retrying won't charge you again.",
   [ErrorCode.SERVICE_UNAVAILABLE]: "Roamcall is unavailable right now. Try again in a moment.",

@@ -1,9 +1,13 @@
 import { isAnyOf } from "@reduxjs/toolkit";
+import { selectUser } from "../slices/sessionSlice";
 import { purchaseProduct, syncEntitlements } from "../thunks/billingThunks";
 import { fetchAccount, signIn } from "../thunks/sessionThunks";
 
-/** Posts the store's receipts after a launch, a sign-in or a failed upload, until that succeeds. */
-const registerBillingListeners = ({ dispatch, onAction }) => {
+/**
+ * Posts the store's receipts after a launch, a sign-in, a failed upload or the end of a subscription
+ * period, until that succeeds.
+ */
+const registerBillingListeners = ({ dispatch, onAction, observe }) => {
   let isSyncRequired = true;
 
   const startSync = () => {
@@ -18,6 +22,12 @@ const registerBillingListeners = ({ dispatch, onAction }) => {
   onAction(isAnyOf(purchaseProduct.rejected, syncEntitlements.rejected), () => {
     isSyncRequired = true;
   });
+  observe(
+    (state) => selectUser(state)?.isSubscriber,
+    (_, wasSubscriber) => {
+      isSyncRequired ||= Boolean(wasSubscriber);
+    },
+  );
 };
 
 export default registerBillingListeners;
