@@ -20,7 +20,8 @@ const useHomeRefresh = () => {
 
   const refreshHome = useCallback(async () => {
     dispatch(fetchAccount());
-    if ((await sendRequest()).isSuccess) setLoadedUserId(userId);
+    // Signing out clears the cache, so the same user's next load is a first load again.
+    if (userId === null || (await sendRequest()).isSuccess) setLoadedUserId(userId);
   }, [dispatch, sendRequest, userId]);
 
   const refreshByPull = async () => {

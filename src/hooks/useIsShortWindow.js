@@ -1,11 +1,11 @@
 import { useWindowDimensions } from "react-native";
 
-const SHORT_WINDOW_HEIGHT = 700;
+const DEFAULT_MIN_HEIGHT = 700;
 
 /** Returns whether the window is too short, at the user's text size, for a screen's decoration. */
-const useIsShortWindow = () => {
+const useIsShortWindow = (minHeight = DEFAULT_MIN_HEIGHT) => {
   const { height, fontScale } = useWindowDimensions();
-  return height / fontScale < SHORT_WINDOW_HEIGHT;
+  return height / fontScale < minHeight;
 };
 
 export default useIsShortWindow;

@@ -1,23 +1,20 @@
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 import { TRIP_MODES } from "@common/tripModes";
-import useServerTime from "@hooks/useServerTime";
+import useTimeLeftText from "@hooks/useTimeLeftText";
 import { selectActiveMembers } from "@redux/selectors/memberSelectors";
 import { selectLiveTripId } from "@redux/selectors/tripSelectors";
-import { formatTimeLeft } from "@utils/formatDuration";
 import AvatarStack from "./AvatarStack";
 import LiveTripChip from "./LiveTripChip";
 import TripSummaryCard from "./TripSummaryCard";
 
-const CLOCK_INTERVAL_MS = 30_000;
-
 const ActiveTripCard = ({ trip, onPress }) => {
-  const serverTime = useServerTime(CLOCK_INTERVAL_MS);
+  const timeLeftText = useTimeLeftText(trip);
   const isLive = useSelector(selectLiveTripId) === trip.id;
   const members = useSelector((state) => selectActiveMembers(state, trip.id));
   const details = [
     trip.destination ? `To ${trip.destination.name}` : TRIP_MODES[trip.mode].label,
-    trip.closesAt && formatTimeLeft(trip.closesAt - serverTime),
+    timeLeftText ?? "No time limit",
   ];
 
   return (

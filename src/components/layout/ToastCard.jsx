@@ -38,7 +38,10 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: 10,
     paddingHorizontal: metrics.gutter,
-    paddingVertical: 10,
+    paddingVertical: 8,
+    // Separates the card from a dark title underneath.
+    borderWidth: 2,
+    borderColor: palette.surface,
     borderRadius: metrics.minTargetSize / 2,
     ...metrics.shadow,
   },

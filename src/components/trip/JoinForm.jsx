@@ -31,13 +31,13 @@ const CODE_ERROR_CODES = [
 
 /**
  * Fills the scrolling content of a ScreenLayout. `onDirtyChange(isDirty)` reports whether the user
- * has changed a field, and `children` follow the button.
+ * has changed a field.
  */
-const JoinForm = ({ initialCode = "", onJoined, onDirtyChange, children }) => {
+const JoinForm = ({ initialCode = "", minIllustrationWindowHeight, onJoined, onDirtyChange }) => {
   const { audio } = useServices();
   const confirmTripSwitch = useConfirmTripSwitch();
   const { isPending, error, sendRequest, clearError } = useRequest(joinTrip);
-  const isShortWindow = useIsShortWindow();
+  const isShortWindow = useIsShortWindow(minIllustrationWindowHeight);
   // Fixed at mount, because some browsers shrink the window when the keyboard opens.
   const [hasIllustration] = useState(!isShortWindow);
   const codeField = useField(parseCodeInput(initialCode), getJoinCodeError);
@@ -87,7 +87,6 @@ const JoinForm = ({ initialCode = "", onJoined, onDirtyChange, children }) => {
       <View style={styles.actions}>
         {!refusalText && <RequestError error={error} onRetry={submitForm} />}
         <Button title="Join trip" isLoading={isPending} onPress={submitForm} />
-        {children}
       </View>
     </View>
   );

@@ -1,8 +1,20 @@
 import { createSelector } from "@reduxjs/toolkit";
 import { CLOSED_TRIP_LIST_LENGTH } from "@common/limits";
-import { getTripPhase, selectTripRecordsById, TripPhase } from "./tripSelectors";
+import {
+  getTripPhase,
+  selectActiveTrips,
+  selectLiveTripId,
+  selectTripRecordsById,
+  TripPhase,
+} from "./tripSelectors";
 
 const getSortTime = (trip) => trip.closedAt ?? trip.startedAt;
+
+export const selectActiveTripsLiveFirst = createSelector(
+  [selectActiveTrips, selectLiveTripId],
+  (trips, liveTripId) =>
+    [...trips].sort((first, second) => (second.id === liveTripId) - (first.id === liveTripId)),
+);
 
 /** The most recent trips that have ended or from which the user was removed, newest first. */
 export const selectPastTrips = createSelector([selectTripRecordsById], (recordsById) =>

@@ -14,8 +14,7 @@ import Section from "@components/Section";
 import useHomeRefresh from "@hooks/useHomeRefresh";
 import useOpenTrip from "@hooks/useOpenTrip";
 import { selectHasAllowance } from "@redux/selectors/allowanceSelectors";
-import { selectPastTrips } from "@redux/selectors/homeSelectors";
-import { selectActiveTrips } from "@redux/selectors/tripSelectors";
+import { selectActiveTripsLiveFirst, selectPastTrips } from "@redux/selectors/homeSelectors";
 import { selectIsSignedIn, selectUser } from "@redux/slices/sessionSlice";
 import routeNames from "@utils/routeNames";
 
@@ -23,7 +22,7 @@ const HomeScreen = ({ navigation }) => {
   const user = useSelector(selectUser);
   const isSignedIn = useSelector(selectIsSignedIn);
   const hasAllowance = useSelector(selectHasAllowance);
-  const activeTrips = useSelector(selectActiveTrips);
+  const activeTrips = useSelector(selectActiveTripsLiveFirst);
   const pastTrips = useSelector(selectPastTrips);
   const { isFirstLoadPending, error, isPulled, refreshByPull } = useHomeRefresh();
   const openTrip = useOpenTrip();
