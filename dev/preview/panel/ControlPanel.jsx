@@ -13,7 +13,7 @@ import NetworkCard from "./NetworkCard";
 const ControlPanel = ({ onClose }) => (
   <ScrollView contentContainerStyle={styles.content}>
     <View style={styles.header}>
-      <Wordmark caption="Development preview of the phone app" />
+      <Wordmark caption="Preview of the phone app" />
       {onClose && (
         <IconButton icon={X} label="Close the panel" variant="floating" onPress={onClose} />
       )}
