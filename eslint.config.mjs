@@ -4,9 +4,11 @@ import { createNodeResolver, importX } from "eslint-plugin-import-x";
 import react from "eslint-plugin-react";
 import reactHooks from "eslint-plugin-react-hooks";
 import globals from "globals";
+import phoneRuntimeConfig from "./eslint.phone.config.mjs";
 import pathAliases from "./pathAliases.js";
 
 const TEST_FILES = ["**/*.test.{js,jsx}", "test/**", "jest.setup.js"];
+const PHONE_DEV_FILES = ["dev/index.js", "dev/fakes/**"];
 
 /** A layer imports only itself and the layers listed after it. */
 const APP_LAYERS = [
@@ -67,40 +69,6 @@ const restrictImports = (...patterns) => ({
   ],
 });
 
-/** The globals that React Native and browsers both provide. `crypto` has only getRandomValues. */
-const PHONE_GLOBALS = Object.fromEntries(
-  [
-    "AbortController",
-    "WebSocket",
-    "cancelAnimationFrame",
-    "clearInterval",
-    "clearTimeout",
-    "crypto",
-    "performance",
-    "queueMicrotask",
-    "requestAnimationFrame",
-    "setInterval",
-    "setTimeout",
-  ].map((name) => [name, "readonly"]),
-);
-
-const PROPERTIES_MISSING_ON_HERMES = [
-  ...[
-    "DisplayNames",
-    "DurationFormat",
-    "ListFormat",
-    "Locale",
-    "PluralRules",
-    "RelativeTimeFormat",
-    "Segmenter",
-  ].map((property) => ({ object: "Intl", property })),
-  { object: "crypto", property: "randomUUID" },
-  { object: "crypto", property: "subtle" },
-  { object: "Array", property: "fromAsync" },
-  { property: "toSorted" },
-  { property: "formatToParts" },
-].map((entry) => ({ ...entry, message: "Hermes does not implement it on every platform." }));
-
 export default [
   { ignores: ["android/", "ios/", "dist/", "data/", "coverage/", "**/test-results/"] },
   { files: ["**/*.{js,jsx,mjs}"] },
@@ -157,11 +125,11 @@ export default [
     rules: { "react-hooks/rules-of-hooks": "error", "react-hooks/exhaustive-deps": "error" },
   },
   {
-    files: ["index.js", "App.js", "{src,common}/**"],
+    files: ["index.js", "App.js", "{src,common}/**", ...PHONE_DEV_FILES],
     ignores: TEST_FILES,
-    languageOptions: { globals: PHONE_GLOBALS },
-    rules: { "no-restricted-properties": ["error", ...PROPERTIES_MISSING_ON_HERMES] },
+    ...phoneRuntimeConfig,
   },
+  { files: PHONE_DEV_FILES, languageOptions: { globals: { console: "readonly" } } },
   {
     files: ["App.js", "{src,web}/**"],
     ignores: ["src/platform/**", ...TEST_FILES],
@@ -183,6 +151,7 @@ export default [
   },
   {
     files: ["{web,dev,test,bench}/**"],
+    ignores: PHONE_DEV_FILES,
     languageOptions: { globals: globals.browser },
   },
   {
@@ -192,6 +161,7 @@ export default [
       "pathAliases.js",
       ...TEST_FILES,
     ],
+    ignores: PHONE_DEV_FILES,
     languageOptions: { globals: globals.node },
   },
   { files: TEST_FILES, languageOptions: { globals: globals.jest } },

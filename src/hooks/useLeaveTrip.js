@@ -1,5 +1,6 @@
 import { useDispatch, useStore } from "react-redux";
 import { selectHasPendingMessages } from "@redux/selectors/chatSelectors";
+import { displayToast } from "@redux/slices/toastSlice";
 import { leaveRequested } from "@redux/slices/tripsSlice";
 import useDialogs from "./useDialogs";
 
@@ -20,7 +21,9 @@ const useLeaveTrip = (tripId) => {
       confirmLabel: "Leave",
       isDestructive: true,
     });
-    if (isConfirmed) dispatch(leaveRequested({ tripId }));
+    if (!isConfirmed) return;
+    dispatch(leaveRequested({ tripId }));
+    dispatch(displayToast({ text: "You left the trip" }));
   };
 };
 

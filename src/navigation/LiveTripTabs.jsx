@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useCallback, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
@@ -15,32 +16,43 @@ const Tab = createBottomTabNavigator();
 
 /** The Map, Crew and Chat tabs, under the member sheet and Glove mode. */
 const LiveTripTabs = ({ tripId }) => {
+  const navigation = useNavigation();
   const { gloveMode: isGloveMode } = useSelector(selectSettings);
   const [selectedUserId, setSelectedUserId] = useState(null);
   const closeMemberSheet = useCallback(() => setSelectedUserId(null), []);
 
-  const renderTabBar = ({ state, navigation }) => (
+  // Only the exit bar ends Glove mode, because a glove easily triggers Android's back gesture.
+  usePreventRemove(isGloveMode, ({ data: { action } }) => {
+    if (action.type !== "GO_BACK") navigation.dispatch(action);
+  });
+
+  const renderTabBar = ({ state, navigation: tabNavigation }) => (
     <TripTabBar
       tripId={tripId}
       activeTab={state.routes[state.index].name}
-      onSelect={navigation.navigate}
+      onSelect={tabNavigation.navigate}
     />
   );
 
   return (
     <View style={styles.fill}>
       <View style={[styles.fill, isGloveMode && styles.hidden]}>
-        <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
-          <Tab.Screen name={routeNames.TRIP_MAP}>
-            {() => <TripMapScreen tripId={tripId} onSelectMember={setSelectedUserId} />}
-          </Tab.Screen>
-          <Tab.Screen name={routeNames.TRIP_CREW}>
-            {() => <TripCrewScreen tripId={tripId} onSelectMember={setSelectedUserId} />}
-          </Tab.Screen>
-          <Tab.Screen name={routeNames.TRIP_CHAT}>
-            {() => <TripChatScreen tripId={tripId} isCovered={isGloveMode} />}
-          </Tab.Screen>
-        </Tab.Navigator>
+        <View
+          importantForAccessibility={selectedUserId ? "no-hide-descendants" : "auto"}
+          style={styles.fill}
+        >
+          <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
+            <Tab.Screen name={routeNames.TRIP_MAP}>
+              {() => <TripMapScreen tripId={tripId} onSelectMember={setSelectedUserId} />}
+            </Tab.Screen>
+            <Tab.Screen name={routeNames.TRIP_CREW}>
+              {() => <TripCrewScreen tripId={tripId} onSelectMember={setSelectedUserId} />}
+            </Tab.Screen>
+            <Tab.Screen name={routeNames.TRIP_CHAT}>
+              {() => <TripChatScreen tripId={tripId} isCovered={isGloveMode} />}
+            </Tab.Screen>
+          </Tab.Navigator>
+        </View>
         <MemberSheet tripId={tripId} userId={selectedUserId} onClose={closeMemberSheet} />
       </View>
       {isGloveMode && <GloveMode tripId={tripId} />}

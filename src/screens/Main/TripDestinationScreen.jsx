@@ -1,5 +1,5 @@
-import { useState } from "react";
-import { useSelector } from "react-redux";
+import { useEffect, useState } from "react";
+import { shallowEqual, useSelector } from "react-redux";
 import palette from "@assets/palette";
 import AppText from "@components/AppText";
 import Button from "@components/Button";
@@ -7,8 +7,9 @@ import FormScreenLayout from "@components/layout/FormScreenLayout";
 import ScreenHeader from "@components/layout/ScreenHeader";
 import DestinationField from "@components/map/DestinationField";
 import RequestError from "@components/RequestError";
+import useDiscardConfirmation from "@hooks/useDiscardConfirmation";
 import useRequest from "@hooks/useRequest";
-import { selectTrip } from "@redux/selectors/tripSelectors";
+import { selectLiveTripId, selectTrip } from "@redux/selectors/tripSelectors";
 import { updateTrip } from "@redux/thunks/tripThunks";
 
 const TripDestinationScreen = ({ navigation, route }) => {
@@ -16,10 +17,17 @@ const TripDestinationScreen = ({ navigation, route }) => {
   const savedDestination = useSelector((state) => selectTrip(state, tripId)?.destination ?? null);
   const [destination, setDestination] = useState(savedDestination);
   const { sendRequest, isPending, error } = useRequest(updateTrip);
+  const [isSaved, setIsSaved] = useState(false);
+  const shouldClose = useSelector(selectLiveTripId) !== tripId || isSaved;
+  const isDirty = !shallowEqual(destination, savedDestination);
+  useDiscardConfirmation(isDirty && !shouldClose);
+
+  useEffect(() => {
+    if (shouldClose && navigation.isFocused()) navigation.goBack();
+  }, [navigation, shouldClose]);
 
   const saveDestination = async () => {
-    const { isSuccess } = await sendRequest({ tripId, destination });
-    if (isSuccess && navigation.isFocused()) navigation.goBack();
+    if ((await sendRequest({ tripId, destination })).isSuccess) setIsSaved(true);
   };
 
   return (
@@ -30,7 +38,7 @@ const TripDestinationScreen = ({ navigation, route }) => {
           <RequestError error={error} onRetry={saveDestination} />
           <Button
             title={savedDestination && !destination ? "Remove destination" : "Save destination"}
-            disabled={destination === savedDestination}
+            disabled={!isDirty}
             isLoading={isPending}
             onPress={saveDestination}
           />
