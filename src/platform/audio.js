@@ -26,7 +26,11 @@ const audio = {
    * Called when a trip becomes live. `onSuspendedChange(isSuspended)` reports that playback needs a
    * `resume()`. Returns the function that ends the activation.
    */
-  activate: suspensionEmitter.subscribe,
+  activate(onSuspendedChange) {
+    // A new context starts a worklet runtime, which would otherwise delay the first capture.
+    getEngine();
+    return suspensionEmitter.subscribe(onSuspendedChange);
+  },
 
   /** Restarts suspended audio. A browser permits this only during a user gesture. */
   resume: () => engine?.session.applyClaims(),

@@ -15,7 +15,7 @@ import { synthesizeTone, Tone } from "./voice/tones";
 /** A chunk can arrive this much later than the first one without a gap in playback. */
 export const JITTER_BUFFER_MS = 110;
 /** Delay beyond the jitter buffer is removed once it exceeds this. */
-const DELAY_TOLERANCE_MS = 50;
+const DELAY_TOLERANCE_MS = 20;
 /** After a longer stall, playback skips ahead. The skipped part can be replayed. */
 const MAX_BACKLOG_MS = 3000;
 const STALL_TIMEOUT_MS = FLOOR_IDLE_TIMEOUT_MS + 300;
@@ -78,7 +78,10 @@ export default class VoiceReceiver {
 
     const codec = await this.#options.loadCodec();
     if (!codec || this.#isDisposed) return;
-    if (transmission.segments.length === 0) codec.resetDecoder();
+    const isFirstChunk = transmission.segments.length === 0;
+    // Decoding overlaps the jitter buffer's silence, and so adds no delay.
+    this.#fillJitterBuffer(isFirstChunk);
+    if (isFirstChunk) codec.resetDecoder();
     const samples = concatenateSamples(chunk.packets.map((packet) => decodeFrame(codec, packet)));
     if (transmission.segments.length < MAX_SEGMENT_COUNT) transmission.segments.push(samples);
     this.#playSamples(samples);
@@ -96,13 +99,16 @@ export default class VoiceReceiver {
     this.#queue.close();
   }
 
-  #playSamples(samples) {
+  #fillJitterBuffer(isFirstChunk) {
     if (this.#queue.getQueuedMs() > MAX_BACKLOG_MS) this.#queue.clear();
     const queuedMs = this.#queue.getQueuedMs();
-    const isFirstChunk = this.#transmission?.segments.length === 1;
     if (queuedMs === 0 || (isFirstChunk && queuedMs < JITTER_BUFFER_MS)) {
       this.#queue.enqueue(createSilence(JITTER_BUFFER_MS - queuedMs));
     }
+  }
+
+  #playSamples(samples) {
+    const queuedMs = this.#queue.getQueuedMs();
     const excessMs = queuedMs + getDurationMs(samples) - JITTER_BUFFER_MS - CHUNK_DURATION_MS;
     this.#queue.enqueue(excessMs > DELAY_TOLERANCE_MS ? shortenSpeech(samples, excessMs) : samples);
   }

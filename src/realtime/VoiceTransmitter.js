@@ -79,6 +79,7 @@ export default class VoiceTransmitter {
   dispose() {
     this.#isPressQueued = false;
     if (this.#attempt) this.#endAttempt();
+    this.#endHold();
   }
 
   async #startAttempt() {

@@ -17,7 +17,8 @@ const setSessionType = (type) => {
 const getContext = () => {
   if (!context) {
     setSessionType("playback");
-    context = new AudioContext();
+    // The device's smallest buffer saves about 25 ms in Chromium, and this graph is cheap to render.
+    context = new AudioContext({ latencyHint: 0 });
   }
   return context;
 };

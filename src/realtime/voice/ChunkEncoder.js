@@ -1,9 +1,9 @@
 import { encodeVoiceChunk, PACKETS_PER_CHUNK, VOICE_SAMPLE_RATE } from "@common/voiceChunk";
-import { concatenateSamples, createSilence, FRAME_SAMPLE_COUNT } from "./pcm";
+import { concatenateSamples, FRAME_SAMPLE_COUNT } from "./pcm";
 import Resampler from "./Resampler";
 
-/** The Opus encoder retains 6.5 ms of its input. */
-const ENCODER_LOOKAHEAD_MS = 7;
+/** The Opus encoder retains 6.5 ms of its input, and the resampler up to 2 ms. */
+const LOOKAHEAD_MS = 9;
 
 /** Turns one transmission's microphone input into binary `ptt.chunk` frames. */
 export default class ChunkEncoder {
@@ -31,7 +31,8 @@ export default class ChunkEncoder {
   /** Emits the remaining input, padded with silence. */
   flush() {
     if (!this.#resampler) return;
-    this.#encodeSamples(createSilence(ENCODER_LOOKAHEAD_MS));
+    const { inputRate } = this.#resampler;
+    this.writeSamples(new Float32Array(Math.ceil((LOOKAHEAD_MS * inputRate) / 1000)), inputRate);
     this.#encodeSamples(new Float32Array(FRAME_SAMPLE_COUNT - 1));
     if (this.#packets.length > 0) this.#emitChunk();
   }

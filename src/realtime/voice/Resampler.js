@@ -5,14 +5,26 @@ const ZERO_CROSSING_COUNT = 16;
 const RELATIVE_CUTOFF = 0.92;
 
 const getSinc = (x) => (x === 0 ? 1 : Math.sin(Math.PI * x) / (Math.PI * x));
+const getGreatestCommonDivisor = (first, second) =>
+  second === 0 ? first : getGreatestCommonDivisor(second, first % second);
+
+/** `phase`, from 0 to 1, is the output sample's offset between two input samples. */
+const createKernel = (tapCount, cutoff, phase) => {
+  const radius = tapCount / 2;
+  return new Float32Array(tapCount).map((_, tapIndex) => {
+    const distance = tapIndex - (radius - 1) - phase;
+    const windowGain = (1 + Math.cos((Math.PI * distance) / radius)) / 2;
+    return cutoff * getSinc(cutoff * distance) * windowGain;
+  });
+};
 
 /** A streaming polyphase resampler with a Hann-windowed sinc filter. Rates are integers in Hz. */
 export default class Resampler {
   #inputRate;
   #outputRate;
-  #cutoff;
   #tapCount;
-  #kernelsByPhase = new Map();
+  #phaseStep;
+  #kernels;
   #pendingSamples;
   /** The next output sample's offset in `#pendingSamples`, multiplied by `#outputRate`. */
   #position = 0;
@@ -21,16 +33,20 @@ export default class Resampler {
     const scale = Math.min(1, outputRate / inputRate);
     this.#inputRate = inputRate;
     this.#outputRate = outputRate;
-    this.#cutoff = scale * RELATIVE_CUTOFF;
     this.#tapCount = 2 * Math.ceil(ZERO_CROSSING_COUNT / scale);
     this.#pendingSamples = new Float32Array(this.#tapCount / 2 - 1);
+    this.#phaseStep = getGreatestCommonDivisor(inputRate, outputRate);
+    const phaseCount = outputRate / this.#phaseStep;
+    this.#kernels = Array.from({ length: phaseCount }, (_, phaseIndex) =>
+      createKernel(this.#tapCount, scale * RELATIVE_CUTOFF, phaseIndex / phaseCount),
+    );
   }
 
   get inputRate() {
     return this.#inputRate;
   }
 
-  /** Returns the output that `samples` completes. About 1 ms is retained until the next call. */
+  /** Returns the output that `samples` completes. Up to 2 ms is retained until the next call. */
   convertSamples(samples) {
     const inputRate = this.#inputRate;
     const outputRate = this.#outputRate;
@@ -43,7 +59,7 @@ export default class Resampler {
     const output = new Float32Array(Math.max(0, Math.ceil((endPosition - position) / inputRate)));
     for (let outputIndex = 0; outputIndex < output.length; outputIndex += 1) {
       const inputIndex = Math.floor(position / outputRate);
-      const kernel = this.#getKernel(position % outputRate);
+      const kernel = this.#kernels[(position % outputRate) / this.#phaseStep];
       let sum = 0;
       for (let tapIndex = 0; tapIndex < tapCount; tapIndex += 1) {
         sum += input[inputIndex + tapIndex] * kernel[tapIndex];
@@ -54,19 +70,5 @@ export default class Resampler {
     this.#pendingSamples = input.slice(Math.floor(position / outputRate));
     this.#position = position % outputRate;
     return output;
-  }
-
-  #getKernel(phase) {
-    let kernel = this.#kernelsByPhase.get(phase);
-    if (!kernel) {
-      const radius = this.#tapCount / 2;
-      kernel = Float32Array.from({ length: this.#tapCount }, (_, tapIndex) => {
-        const distance = tapIndex - (radius - 1) - phase / this.#outputRate;
-        const windowGain = (1 + Math.cos((Math.PI * distance) / radius)) / 2;
-        return this.#cutoff * getSinc(this.#cutoff * distance) * windowGain;
-      });
-      this.#kernelsByPhase.set(phase, kernel);
-    }
-    return kernel;
   }
 }

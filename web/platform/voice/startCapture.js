@@ -25,7 +25,8 @@ const startCapture = (context, workletPromise, { onSamples, onError }) => {
     const stream = await navigator.mediaDevices.getUserMedia(CONSTRAINTS);
     tracks = stream.getTracks();
     if (isStopped) stopTracks();
-    await workletPromise;
+    // A touch is no user gesture until it ends, but an open microphone also permits `resume`.
+    await Promise.all([workletPromise, context.resume()]);
     if (isStopped) return;
     Object.assign(tracks[0], { onended: reportInterruption, onmute: reportInterruption });
     context.addEventListener("statechange", handleStateChange);

@@ -1,6 +1,7 @@
 import PlaybackQueue from "@realtime/voice/PlaybackQueue";
 import { TalkFailure } from "@realtime/voice/talkStates";
 import { synthesizeTone, Tone } from "@realtime/voice/tones";
+import { selectOtherSpeakerName } from "../../selectors/voiceSelectors";
 import { selectSettings } from "../../slices/settingsSlice";
 import { displayToast } from "../../slices/toastSlice";
 
@@ -40,6 +41,8 @@ const createTalkFeedback = ({ dispatch, getState, services }) => {
     signalFailure(failure, speakerName) {
       vibrate("error");
       if (failure === TalkFailure.FLOOR_BUSY) {
+        // In Glove mode, the toast would cover a banner that has the same text.
+        if (selectSettings(getState()).gloveMode && selectOtherSpeakerName(getState())) return;
         dispatch(displayToast({ text: `${speakerName} is speaking`, tone: "warning" }));
         return;
       }

@@ -3,16 +3,22 @@ import VoiceReplayer from "@realtime/voice/VoiceReplayer";
 import VoiceReceiver from "@realtime/VoiceReceiver";
 import VoiceTransmitter from "@realtime/VoiceTransmitter";
 import { selectCanReplay, selectOtherSpeakerName } from "../../selectors/voiceSelectors";
+import { selectUserId } from "../../slices/sessionSlice";
 import { selectSettings } from "../../slices/settingsSlice";
 import { selectMicrophonePermission, voiceStatusChanged } from "../../slices/voiceSlice";
 import createTalkFeedback from "./createTalkFeedback";
+
+/** Chunks are not acknowledged, so only a ping tells a speaker that the connection is dead. */
+const CHUNKS_PER_PROBE = 7;
 
 /** Connects a transmitter, a receiver and a replayer to the store and the socket of `tripId`. */
 const createVoiceSession = (context, tripId) => {
   const { dispatch, getState, services } = context;
   const { audio, crashReporter, opusCodec, permissions, socketPool } = services;
+  let sentChunkCount = 0;
 
   const updateStatus = (changes) => dispatch(voiceStatusChanged(changes));
+  const probeSocket = () => socketPool.getSocket(tripId)?.probe();
   // The browser's codec is a download, which each use retries until it has succeeded.
   const loadCodec = () => opusCodec.load().catch(() => null);
 
@@ -39,7 +45,7 @@ const createVoiceSession = (context, tripId) => {
     onStallChange(isSpeakerStalled) {
       if (!isSpeakerStalled) replayer.stopPlayback();
       updateStatus({ isSpeakerStalled });
-      if (isSpeakerStalled) socketPool.getSocket(tripId)?.probe();
+      if (isSpeakerStalled) probeSocket();
     },
   });
   const transmitter = new VoiceTransmitter({
@@ -47,7 +53,11 @@ const createVoiceSession = (context, tripId) => {
     loadCodec,
     requestPermission,
     sendEvent: (event) => socketPool.send(tripId, event),
-    sendChunk: (bytes) => socketPool.sendBinary(tripId, bytes),
+    sendChunk(bytes) {
+      socketPool.sendBinary(tripId, bytes);
+      sentChunkCount += 1;
+      if (sentChunkCount % CHUNKS_PER_PROBE === 0) probeSocket();
+    },
     onStatusChange(status) {
       if (status.talkState === TalkState.SPEAKING) feedback.signalMicrophoneLive();
       updateStatus(status);
@@ -55,7 +65,7 @@ const createVoiceSession = (context, tripId) => {
     onDurationWarning: feedback.signalDurationWarning,
     onFailure(failure, speakerName) {
       feedback.signalFailure(failure, selectOtherSpeakerName(getState()) ?? speakerName);
-      if (failure === TalkFailure.NO_CONNECTION) socketPool.getSocket(tripId)?.probe();
+      if (failure === TalkFailure.NO_CONNECTION) probeSocket();
     },
   });
 
@@ -78,7 +88,8 @@ const createVoiceSession = (context, tripId) => {
     handleSpeakerChange({ speaker, isFloorHolder, endReason }) {
       if (speaker) replayer.stopPlayback();
       transmitter.handleSpeakerChange({ isFloorHolder, endReason });
-      receiver.handleSpeakerChange(isFloorHolder ? null : speaker);
+      // The server relays no audio to any socket of the speaker.
+      receiver.handleSpeakerChange(speaker?.userId === selectUserId(getState()) ? null : speaker);
     },
     handleConnectionChange(isConnected) {
       if (isConnected) loadCodec();
