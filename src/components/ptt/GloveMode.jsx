@@ -15,10 +15,15 @@ import useTalkAppearance, { ButtonState } from "./useTalkAppearance";
 
 const MAX_ICON_SIZE = 132;
 
-/** The states whose usual colors do not suit a dark background. */
-const COLORS_BY_STATE = {
-  [ButtonState.IDLE]: { color: palette.primary, backgroundColor: palette.secondary },
-  [ButtonState.OFFLINE]: { color: palette.border, backgroundColor: palette.primaryRaised },
+const READY_COLORS = { color: palette.primary, backgroundColor: palette.secondary };
+const UNAVAILABLE_COLORS = { color: palette.border, backgroundColor: palette.primaryRaised };
+
+/** Adapts the result of `useTalkAppearance` to a dark background. */
+const getGloveAppearance = ({ buttonState, button, speaker }) => {
+  if (buttonState === ButtonState.OFFLINE) return { ...button, ...UNAVAILABLE_COLORS };
+  if (buttonState !== ButtonState.IDLE) return button;
+  if (speaker) return { ...speaker, ...UNAVAILABLE_COLORS, label: "Wait to talk" };
+  return { ...button, ...READY_COLORS };
 };
 
 /** Fills its parent with one large talk button, and keeps the screen on. Phone app only. */
@@ -26,9 +31,9 @@ const GloveMode = ({ tripId }) => {
   const dispatch = useDispatch();
   const { wakeLock } = useServices();
   const { height: windowHeight } = useWindowDimensions();
-  const { buttonState, button, speaker } = useTalkAppearance(tripId);
-  const { icon: Icon, label, elapsedText } = button;
-  const { color, backgroundColor } = COLORS_BY_STATE[buttonState] ?? button;
+  const appearance = useTalkAppearance(tripId);
+  const { buttonState, speaker } = appearance;
+  const { icon: Icon, label, elapsedText, color, backgroundColor } = getGloveAppearance(appearance);
 
   useEffect(() => wakeLock.acquire(), [wakeLock]);
 
@@ -76,7 +81,12 @@ const styles = StyleSheet.create({
     padding: metrics.gutter,
     backgroundColor: palette.primary,
   },
-  resumeButton: { minHeight: 72, alignItems: "center" },
+  resumeButton: {
+    minHeight: 72,
+    alignItems: "center",
+    borderRadius: metrics.pillRadius,
+    backgroundColor: palette.info,
+  },
   talkButton: { flex: 1, gap: 12, padding: metrics.gutter, borderRadius: 32 },
   timer: { fontSize: 56, lineHeight: 64, fontVariant: ["tabular-nums"] },
   label: { textAlign: "center" },

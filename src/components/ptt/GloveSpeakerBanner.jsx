@@ -4,7 +4,7 @@ import palette from "@assets/palette";
 import AppText from "@components/AppText";
 import Avatar from "@components/Avatar";
 import { selectMember } from "@redux/selectors/memberSelectors";
-import { selectReplaySpeakerId, selectSpeakerId } from "@redux/slices/voiceSlice";
+import { selectHasReplay, selectSpeakerId } from "@redux/slices/voiceSlice";
 import ReplayButton from "./ReplayButton";
 
 /** A longer label uses smaller type, so that it fits on two lines. */
@@ -13,7 +13,7 @@ const MAX_LARGE_LABEL_LENGTH = 22;
 /** `speaker` comes from `useTalkAppearance`. */
 const GloveSpeakerBanner = ({ tripId, speaker }) => {
   const member = useSelector((state) => selectMember(state, tripId, selectSpeakerId(state)));
-  const hasReplay = useSelector(selectReplaySpeakerId) !== null;
+  const hasReplay = useSelector(selectHasReplay);
 
   if (!member) {
     return (
@@ -60,6 +60,6 @@ const styles = StyleSheet.create({
     borderRadius: 28,
     backgroundColor: palette.primaryRaised,
   },
-  label: { flex: 1 },
+  label: { flex: 1, minWidth: 0 },
   centeredLabel: { textAlign: "center" },
 });

@@ -6,6 +6,8 @@ import { selectMemberName } from "@redux/selectors/memberSelectors";
 import { selectCanReplay } from "@redux/selectors/voiceSelectors";
 import { replayToggled, selectIsReplaying, selectReplaySpeakerId } from "@redux/slices/voiceSlice";
 
+const StopIcon = ({ size, color }) => <Square size={size - 4} color={color} fill={color} />;
+
 const ReplayButton = ({ tripId, ...buttonProps }) => {
   const dispatch = useDispatch();
   const canReplay = useSelector(selectCanReplay);
@@ -17,7 +19,7 @@ const ReplayButton = ({ tripId, ...buttonProps }) => {
 
   return (
     <IconButton
-      icon={isReplaying ? Square : RotateCcw}
+      icon={isReplaying ? StopIcon : RotateCcw}
       label={isReplaying ? "Stop replay" : replayLabel}
       disabled={!canReplay}
       onPress={() => dispatch(replayToggled())}

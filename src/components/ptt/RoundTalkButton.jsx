@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import metrics from "@assets/metrics";
 import palette from "@assets/palette";
 import AppText from "@components/AppText";
@@ -7,11 +7,15 @@ import PulseRing from "./PulseRing";
 import TalkButton from "./TalkButton";
 import { ButtonState } from "./useTalkAppearance";
 
+const STATES_WITH_TWO_LINES = [ButtonState.OFFLINE, ButtonState.MICROPHONE_DENIED];
+
 /** `buttonState` and `button` come from `useTalkAppearance`. */
 const RoundTalkButton = ({ buttonState, button }) => {
   const { hasHardwareKeyboard } = useServices();
   const { icon: Icon, label, color, backgroundColor, elapsedText } = button;
-  const hasKeyHint = hasHardwareKeyboard && buttonState === ButtonState.IDLE;
+  const isWideWindow = useWindowDimensions().width > metrics.maxContentWidth;
+  const hasTwoLines = STATES_WITH_TWO_LINES.includes(buttonState);
+  const hasKeyHint = hasHardwareKeyboard && isWideWindow && buttonState === ButtonState.IDLE;
 
   return (
     <View>
@@ -21,12 +25,12 @@ const RoundTalkButton = ({ buttonState, button }) => {
         label={label}
         style={[styles.button, { backgroundColor }]}
       >
-        <Icon size={30} color={color} />
+        <Icon size={hasTwoLines ? 22 : 30} color={color} />
         <AppText
           variant={elapsedText ? "heading" : "captionMedium"}
           color={color}
-          maxFontSizeMultiplier={1.3}
-          style={styles.label}
+          maxFontSizeMultiplier={hasTwoLines ? 1 : 1.3}
+          style={[styles.label, hasTwoLines && styles.twoLineLabel]}
         >
           {elapsedText ?? (hasKeyHint ? "Hold Space" : label)}
         </AppText>
@@ -48,4 +52,5 @@ const styles = StyleSheet.create({
     ...metrics.shadow,
   },
   label: { textAlign: "center", fontVariant: ["tabular-nums"] },
+  twoLineLabel: { maxWidth: 76, marginBottom: 8, lineHeight: 15 },
 });

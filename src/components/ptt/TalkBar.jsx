@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 import metrics from "@assets/metrics";
 import AppText from "@components/AppText";
-import { selectReplaySpeakerId } from "@redux/slices/voiceSlice";
+import { selectHasReplay } from "@redux/slices/voiceSlice";
 import ReplayButton from "./ReplayButton";
 import ResumeAudioButton from "./ResumeAudioButton";
 import TalkButton from "./TalkButton";
@@ -11,7 +11,7 @@ import useTalkAppearance from "./useTalkAppearance";
 /** The talk button of the Crew and Chat tabs. It also names the speaker. */
 const TalkBar = ({ tripId }) => {
   const { buttonState, button, speaker } = useTalkAppearance(tripId);
-  const hasReplay = useSelector(selectReplaySpeakerId) !== null;
+  const hasReplay = useSelector(selectHasReplay);
   const { icon: Icon, label, color, backgroundColor, elapsedText } = speaker ?? button;
 
   return (
@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
     borderRadius: metrics.buttonHeight / 2,
   },
   icon: { flexShrink: 0 },
-  label: { flexShrink: 1, textAlign: "center", fontVariant: ["tabular-nums"] },
+  label: { flexShrink: 1, minWidth: 0, textAlign: "center", fontVariant: ["tabular-nums"] },
 });

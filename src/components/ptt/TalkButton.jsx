@@ -21,7 +21,7 @@ const TalkButton = ({ buttonState, label, style, children }) => {
           : undefined
       }
       disabled={isDisabled}
-      style={[styles.button, style, isPressed && !isDisabled && styles.pressed]}
+      style={[styles.button, style, isPressed && styles.pressed]}
       {...holdProps}
     >
       {children}

@@ -1,10 +1,12 @@
 import Hand from "lucide-react-native/icons/hand";
 import { StyleSheet, View } from "react-native";
-import { useDispatch } from "react-redux";
+import { useDispatch, useSelector } from "react-redux";
 import metrics from "@assets/metrics";
+import palette from "@assets/palette";
 import Chip from "@components/Chip";
 import IconButton from "@components/IconButton";
 import { settingsChanged } from "@redux/slices/settingsSlice";
+import { selectHasReplay } from "@redux/slices/voiceSlice";
 import ReplayButton from "./ReplayButton";
 import ResumeAudioButton from "./ResumeAudioButton";
 import RoundTalkButton from "./RoundTalkButton";
@@ -16,6 +18,7 @@ const SIDE_BUTTON_SIZE = 56;
 const TalkControls = ({ tripId, hasGloveButton = false }) => {
   const dispatch = useDispatch();
   const { buttonState, button, speaker } = useTalkAppearance(tripId);
+  const hasReplay = useSelector(selectHasReplay);
   // A thumb covers the button, so the pill repeats its timer.
   const pill =
     buttonState === ButtonState.SPEAKING
@@ -48,7 +51,13 @@ const TalkControls = ({ tripId, hasGloveButton = false }) => {
           )}
         </View>
         <RoundTalkButton buttonState={buttonState} button={button} />
-        <ReplayButton tripId={tripId} variant="floating" size={SIDE_BUTTON_SIZE} />
+        <View style={styles.sideSlot}>
+          {(hasReplay || hasGloveButton) && (
+            <View style={styles.replayBackground}>
+              <ReplayButton tripId={tripId} variant="floating" size={SIDE_BUTTON_SIZE} />
+            </View>
+          )}
+        </View>
       </View>
     </View>
   );
@@ -65,5 +74,7 @@ const styles = StyleSheet.create({
   },
   pill: { pointerEvents: "none" },
   buttonRow: { flexDirection: "row", alignItems: "center", gap: 32, pointerEvents: "box-none" },
+  // A disabled button is translucent, and the map would show through it.
+  replayBackground: { borderRadius: metrics.pillRadius, backgroundColor: palette.surface },
   sideSlot: { width: SIDE_BUTTON_SIZE, pointerEvents: "box-none" },
 });

@@ -23,9 +23,12 @@ const useTalkHold = (buttonState) => {
 
   const isTalking = () => selectTalkState(store.getState()) !== TalkState.IDLE;
   const isDenied = buttonState === ButtonState.MICROPHONE_DENIED;
+  const isOffline = buttonState === ButtonState.OFFLINE;
+  // A button that is disabled during a hold never reports its end.
+  if (isOffline && isPressed) setIsPressed(false);
 
   const startPress = (source) => {
-    if (buttonState === ButtonState.OFFLINE || isTalking()) return;
+    if (isOffline || isTalking()) return;
     sourceRef.current = source;
     isHelpPendingRef.current = isDenied;
     setIsPressed(source !== InputSource.TOGGLE);

@@ -1,6 +1,6 @@
 import { TalkState } from "@realtime/voice/talkStates";
 import { selectUserId } from "../slices/sessionSlice";
-import { selectReplaySpeakerId, selectSpeakerId, selectTalkState } from "../slices/voiceSlice";
+import { selectHasReplay, selectSpeakerId, selectTalkState } from "../slices/voiceSlice";
 import { selectMemberName } from "./memberSelectors";
 import { selectLiveTripId } from "./tripSelectors";
 
@@ -12,6 +12,6 @@ export const selectOtherSpeakerName = (state) => {
 };
 
 export const selectCanReplay = (state) =>
-  selectReplaySpeakerId(state) !== null &&
+  selectHasReplay(state) &&
   selectSpeakerId(state) === null &&
   selectTalkState(state) === TalkState.IDLE;

@@ -41,6 +41,7 @@ const voiceSlice = createSlice({
     selectMicrophonePermission: (state) => state.microphonePermission,
     selectIsAudioSuspended: (state) => state.isAudioSuspended,
     selectReplaySpeakerId: (state) => state.replaySpeakerId,
+    selectHasReplay: (state) => state.replaySpeakerId !== null,
     selectIsReplaying: (state) => state.isReplaying,
   },
 });
@@ -58,6 +59,7 @@ export const {
   selectMicrophonePermission,
   selectIsAudioSuspended,
   selectReplaySpeakerId,
+  selectHasReplay,
   selectIsReplaying,
 } = voiceSlice.selectors;
 export default voiceSlice.reducer;

@@ -1,11 +1,17 @@
 import { readFileSync } from "node:fs";
 import { expect } from "@playwright/test";
-import { downsampleSignal, matchWindows, WINDOW_DURATION_MS } from "./signalAnalysis.js";
+import {
+  matchWindows,
+  toAnalysisSignal,
+  toMilliseconds,
+  WINDOW_DURATION_MS,
+} from "./signalAnalysis.js";
 import tapPageAudio from "./tapPageAudio.js";
 
 const WAV_SAMPLE_RATE_OFFSET = 24;
 const WAV_HEADER_BYTE_COUNT = 44;
-export const MIN_CORRELATION = 0.7;
+/** Noise suppression alters the waveform. Other speech can reach this too, but not in alignment. */
+const MIN_CORRELATION = 0.5;
 /** Within a vowel, a window also matches one pitch period earlier or later. */
 const ALIGNMENT_TOLERANCE_MS = 15;
 
@@ -14,7 +20,7 @@ const readSourceSignal = () => {
   const bytes = readFileSync(new URL("speech.wav", import.meta.url));
   const pcm = new Int16Array(Uint8Array.from(bytes.subarray(WAV_HEADER_BYTE_COUNT)).buffer);
   const samples = Float32Array.from(pcm, (sample) => sample / 2 ** 15);
-  return downsampleSignal(samples, bytes.readUInt32LE(WAV_SAMPLE_RATE_OFFSET));
+  return toAnalysisSignal(samples, bytes.readUInt32LE(WAV_SAMPLE_RATE_OFFSET));
 };
 
 /** A client's `prepare` option. The functions below require it on the page that they read. */
@@ -43,7 +49,7 @@ export const takeRecording = async (page, name) => {
   }, name);
   const samples = new Float32Array(new Uint8Array(Buffer.from(base64, "base64")).buffer);
   return {
-    signal: downsampleSignal(samples, sampleRate),
+    signal: toAnalysisSignal(samples, sampleRate),
     getTime(offsetMs) {
       const timestamp = timestamps.findLast((candidate) => candidate.offsetMs <= offsetMs);
       return timestamp.time + offsetMs - timestamp.offsetMs;
@@ -51,9 +57,9 @@ export const takeRecording = async (page, name) => {
   };
 };
 
-/** Returns how much of `signal` reproduces `reference`, in order and at the same speed and pitch. */
-export const getMatchedDurationMs = (signal, reference = readSourceSignal()) => {
-  const shifts = matchWindows(signal, reference).map((match) =>
+/** Returns the duration of the `matches` that follow the reference in order, speed and pitch. */
+const getAlignedDurationMs = (matches) => {
+  const shifts = matches.map((match) =>
     match.correlation >= MIN_CORRELATION ? match.offsetMs - match.referenceOffsetMs : NaN,
   );
   const alignedShifts = shifts.filter((shiftMs, index) =>
@@ -67,10 +73,15 @@ export const getMatchedDurationMs = (signal, reference = readSourceSignal()) => 
 /** Waits until `durationMs` of the waveform of speech.wav have left the page's audio output. */
 export const expectSpeechAtOutput = async (page, durationMs = 1000) => {
   const reference = readSourceSignal();
-  let matchedMs = 0;
+  const matches = [];
+  let recordedMs = 0;
   const addMatchedDuration = async () => {
-    matchedMs += getMatchedDurationMs((await takeRecording(page, "output")).signal, reference);
-    return matchedMs;
+    const { signal } = await takeRecording(page, "output");
+    for (const match of matchWindows(signal, reference)) {
+      matches.push({ ...match, offsetMs: recordedMs + match.offsetMs });
+    }
+    recordedMs += toMilliseconds(signal.length);
+    return getAlignedDurationMs(matches);
   };
   await expect
     .poll(addMatchedDuration, {
@@ -84,9 +95,12 @@ export const expectSpeechAtOutput = async (page, durationMs = 1000) => {
 export const getTalkButton = (page) =>
   page.getByRole("button").and(page.getByTestId("talk-button"));
 
+export const expectTalking = (page) =>
+  expect(getTalkButton(page)).toHaveAccessibleName("Release to finish");
+
 /** Holds the talk button until the microphone is live. `page.mouse.up()` releases it. */
 export const startTalking = async (page) => {
   await getTalkButton(page).hover();
   await page.mouse.down();
-  await expect(getTalkButton(page)).toHaveAccessibleName("Release to finish");
+  await expectTalking(page);
 };

@@ -1,36 +1,51 @@
 /** Signals are compared at this rate, which retains the pitch and the first formants. */
-export const ANALYSIS_SAMPLE_RATE = 4000;
+const ANALYSIS_SAMPLE_RATE = 4000;
 export const WINDOW_DURATION_MS = 200;
 
 const WINDOW_LENGTH = (ANALYSIS_SAMPLE_RATE * WINDOW_DURATION_MS) / 1000;
 const MIN_SPEECH_RMS = 0.01;
+const ESTIMATE_STRIDE = 11;
+const MIN_ESTIMATED_CORRELATION = 0.4;
 
-const toMilliseconds = (sampleIndex) => (sampleIndex * 1000) / ANALYSIS_SAMPLE_RATE;
+export const toMilliseconds = (sampleIndex) => (sampleIndex * 1000) / ANALYSIS_SAMPLE_RATE;
 const getEnergy = (samples) => samples.reduce((sum, sample) => sum + sample ** 2, 0);
 
-/** Averages `samples` down to ANALYSIS_SAMPLE_RATE. */
-export const downsampleSignal = (samples, sampleRate) => {
+/**
+ * Averages `samples` down to ANALYSIS_SAMPLE_RATE and differentiates them. That attenuates the low
+ * frequencies, whose phase is shifted by the high-pass filters of the browser and of Opus.
+ */
+export const toAnalysisSignal = (samples, sampleRate) => {
   const step = sampleRate / ANALYSIS_SAMPLE_RATE;
-  return Float32Array.from({ length: samples.length / step }, (_, index) => {
+  const averages = Float32Array.from({ length: samples.length / step }, (_, index) => {
     const group = samples.subarray(Math.round(index * step), Math.round((index + 1) * step));
     return group.reduce((sum, sample) => sum + sample, 0) / group.length;
   });
+  return averages.map((average, index) => average - (averages[index - 1] ?? 0));
 };
 
+/** Estimates the product of `pattern` and `reference` at `offset` from every `stride`th sample. */
+const getDotProduct = (pattern, reference, offset, stride) => {
+  let product = 0;
+  for (let index = 0; index < pattern.length; index += stride) {
+    product += pattern[index] * reference[offset + index];
+  }
+  return product * stride;
+};
+
+/** The test's server shares this event loop, so a cheap estimate first rejects most offsets. */
 const findBestMatch = (pattern, reference) => {
   const patternEnergy = getEnergy(pattern);
   let referenceEnergy = getEnergy(reference.subarray(0, WINDOW_LENGTH));
   let bestMatch = { correlation: 0, referenceOffsetMs: 0 };
   for (let offset = 0; offset + WINDOW_LENGTH < reference.length; offset += 1) {
-    let product = 0;
-    for (let index = 0; index < WINDOW_LENGTH; index += 1) {
-      product += pattern[index] * reference[offset + index];
-    }
-    const correlation = product / Math.sqrt(patternEnergy * Math.max(referenceEnergy, 1e-3));
+    const norm = Math.sqrt(patternEnergy * Math.max(referenceEnergy, 1e-3));
+    referenceEnergy += reference[offset + WINDOW_LENGTH] ** 2 - reference[offset] ** 2;
+    const estimate = getDotProduct(pattern, reference, offset, ESTIMATE_STRIDE) / norm;
+    if (estimate < MIN_ESTIMATED_CORRELATION) continue;
+    const correlation = getDotProduct(pattern, reference, offset, 1) / norm;
     if (correlation > bestMatch.correlation) {
       bestMatch = { correlation, referenceOffsetMs: toMilliseconds(offset) };
     }
-    referenceEnergy += reference[offset + WINDOW_LENGTH] ** 2 - reference[offset] ** 2;
   }
   return bestMatch;
 };

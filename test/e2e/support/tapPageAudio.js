@@ -4,7 +4,8 @@
  *
  * `window.takeAudioBlocks(name)` returns and clears the recording "input" or "output", as
  * `[{time, sampleRate, samples}]`. `time` is when the block's first sample entered the input device
- * or left the output device, in milliseconds since the Unix epoch.
+ * or left the output device, in milliseconds since the Unix epoch. `window.microphoneTracks` and
+ * `window.audioContexts` hold every one that the page has opened.
  */
 const tapPageAudio = () => {
   const CLOCK_RANGE_S = 3600;
@@ -15,6 +16,13 @@ const tapPageAudio = () => {
 
   window.takeAudioBlocks = (name) => blocksByName[name].splice(0);
   window.microphoneTracks = [];
+  window.audioContexts = [];
+  window.AudioContext = class extends AudioContext {
+    constructor(options) {
+      super(options);
+      window.audioContexts.push(this);
+    }
+  };
 
   const readChannel = (audioData, planeIndex) => {
     const samples = new Float32Array(audioData.numberOfFrames);
