@@ -1,5 +1,4 @@
 import assert from "node:assert/strict";
-import { statSync } from "node:fs";
 import path from "node:path";
 import { assertIncludesAll, readJson, runCommand, runReactNativeCommand } from "./projectFiles.js";
 
@@ -8,9 +7,7 @@ const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${
 }/hermesc`;
 const FORBIDDEN_DIRECTORIES = ["bench", "dev", "server", "test", "web"];
 
-const formatFileSize = (filePath) => `${(statSync(filePath).size / 1e6).toFixed(1)} MB`;
-
-/** Bundles index.js for `platform` and compiles it to Hermes bytecode, as a release build does. */
+/** Builds the release bundle of `platform` and compiles it to Hermes bytecode. */
 export const checkReleaseBundle = async (platform, outputDirectory) => {
   const bundlePath = path.join(outputDirectory, `${platform}.bundle`);
   const sourceMapPath = `${bundlePath}.map`;
@@ -37,6 +34,7 @@ export const checkReleaseBundle = async (platform, outputDirectory) => {
     `The ${platform} bundle contains ${forbiddenPaths.join(", ")}`,
   );
 
-  await runCommand(HERMESC_PATH, ["-emit-binary", "-O", "-w", "-out", bytecodePath, bundlePath]);
-  return `${sourcePaths.length} modules, ${formatFileSize(bytecodePath)} of bytecode`;
+  // Optimization takes most of the compilation time, and rejects no additional input.
+  await runCommand(HERMESC_PATH, ["-emit-binary", "-O0", "-w", "-out", bytecodePath, bundlePath]);
+  return `${sourcePaths.length} modules`;
 };
