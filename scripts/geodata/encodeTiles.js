@@ -1,5 +1,6 @@
 import { gzipSync } from "node:zlib";
 import vtPbf from "vt-pbf";
+import { MAX_TILE_ZOOM } from "../../server/geodata/geodataSchema.js";
 import { TILE_EXTENT } from "./createTileIndexes.js";
 
 /** Returns `{z, x, y, sources: [{layerName, index}]}` for each tile that has a feature. */
@@ -29,6 +30,10 @@ const createTileCompressor = () => {
   };
 };
 
+/** A client draws a tile one zoom level above its own, and the last tiles at all higher levels. */
+const isDrawn = ({ tags }, tileZoom) =>
+  tileZoom === MAX_TILE_ZOOM || (tags.minZoom ?? 0) <= tileZoom + 1;
+
 /** Returns `[{z, x, y, data}]`. `indexesByLayerName` has an array of geojson-vt indexes per layer. */
 export const encodeTiles = (indexesByLayerName) => {
   const compressTile = createTileCompressor();
@@ -36,7 +41,8 @@ export const encodeTiles = (indexesByLayerName) => {
     const layers = {};
     for (const { layerName, index } of sources) {
       const previousFeatures = layers[layerName]?.features ?? [];
-      layers[layerName] = { features: previousFeatures.concat(index.getTile(z, x, y).features) };
+      const features = index.getTile(z, x, y).features.filter((feature) => isDrawn(feature, z));
+      layers[layerName] = { features: previousFeatures.concat(features) };
     }
     const data = compressTile(vtPbf.fromGeojsonVt(layers, { version: 2, extent: TILE_EXTENT }));
     return { z, x, y, data };

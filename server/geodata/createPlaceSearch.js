@@ -12,7 +12,7 @@ const MAX_WORD_COUNT = 8;
 const PARTIAL_NAME_PENALTY = 1;
 const REGION_QUERY_PENALTY = 1;
 const PARTIAL_REGION_PENALTY = 0.5;
-const MAX_WEAK_MATCH_DEFICIT = 1.5;
+const MAX_ALTERNATE_NAME_DEFICIT = 1.5;
 
 const matchExpression = (table, parameterName) =>
   sql`${table} MATCH ${sql.placeholder(parameterName)}`;
@@ -34,14 +34,14 @@ const prepareNameQueries = (database, condition) => {
   const { placeId, regionId, score, exactScore, isAlternate } = placeNames;
   return {
     exact: database
-      .select({ placeId, regionId, score: exactScore })
+      .select({ placeId, regionId, score: exactScore, isAlternate })
       .from(placeNames)
       .where(and(eq(placeNames.searchText, sql.placeholder("name")), condition))
       .orderBy(placeNames.id)
       .limit(MAX_CANDIDATE_COUNT)
       .prepare(),
     fullText: database
-      .select({ placeId, regionId, score, isWeakMatch: isAlternate })
+      .select({ placeId, regionId, score, isAlternate })
       .from(placeNameSearch)
       .innerJoin(placeNames, eq(placeNames.id, placeNameSearch.id))
       .where(and(matchExpression(placeNameSearch, "name"), condition))
@@ -55,13 +55,13 @@ const adjustScores = (candidates, adjustment) =>
   candidates.map((candidate) => ({ ...candidate, score: candidate.score + adjustment }));
 
 /**
- * A result does not show why a part of an alternate name matched, as "mill v" does for Rutland, once
- * Mill Village. Such a candidate is kept only if its score is near the best one.
+ * A result does not show which alternate name matched, as "mill v" does for Rutland, once Mill
+ * Village. Such a candidate is kept only if its score is near the best one.
  */
 const omitWeakMatches = (sortedCandidates) =>
   sortedCandidates.filter(
-    ({ isWeakMatch, score }) =>
-      !isWeakMatch || sortedCandidates[0].score - score <= MAX_WEAK_MATCH_DEFICIT,
+    ({ isAlternate, score }) =>
+      !isAlternate || sortedCandidates[0].score - score <= MAX_ALTERNATE_NAME_DEFICIT,
   );
 
 /** Returns `searchPlaces(query)`, which returns `[{name, region, lat, lon}]`, best first. */

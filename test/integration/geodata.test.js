@@ -100,6 +100,14 @@ describe("searchPlaces", () => {
 describe("findTile", () => {
   const isOnLand = createLandLookup(geodata);
 
+  test.each([0, 1, 2, 3, 4, 5, 6, 7, 8])(
+    "the tile of Munich at zoom level %i is under 150 KB",
+    (z) => {
+      const [x, y] = [136, 88].map((index) => Math.floor(index / 2 ** (8 - z)));
+      expect(geodata.findTile({ z, x, y }).length).toBeLessThan(150_000);
+    },
+  );
+
   test.each([
     ["Munich", true, 48.137, 11.575],
     ["Angel Island", true, 37.862, -122.431],

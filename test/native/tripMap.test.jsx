@@ -146,6 +146,15 @@ describe("on Google's map", () => {
     expect(latitudes.at(-1)).toBe(37.81);
   });
 
+  test("a move of less than a point is not animated", async () => {
+    await renderMap();
+    await emitFix(RIA_INDEX, { lat: 37.8001, lon: -122.5 });
+    await act(() => advanceTime(GLIDE_DURATION_MS));
+    expect(nativeCommands.setCoordinates.mock.calls).toEqual([
+      ["Ria, On the way", { latitude: 37.8001, longitude: -122.5 }],
+    ]);
+  });
+
   test("with reduced motion, a marker and the camera move in one step", async () => {
     AccessibilityInfo.isReduceMotionEnabled.mockResolvedValueOnce(true);
     await renderMap();

@@ -9,9 +9,10 @@ import markerMetrics from "./markerMetrics";
 const ARROW_SIZE = 16;
 
 /** Shows the direction and the distance of a town that is outside the view. */
-const TownPointer = ({ town, position, bearingDeg, distanceM }) => (
+const TownPointer = ({ town, position, zoom, bearingDeg, distanceM }) => (
   <MapMarker
     position={position}
+    zoom={zoom}
     anchorY={ARROW_SIZE * 1.5}
     zIndex={markerMetrics.zIndexes.background}
     label={`${town.name}, ${formatDistance(distanceM)} away`}

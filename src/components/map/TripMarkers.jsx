@@ -56,7 +56,7 @@ const TripMarkers = ({ tripId, camera, viewport, onSelectMember }) => {
     const { member, fix } = locatedMember;
     const { userId } = member;
     const offset = offsetsById.get(userId);
-    const offsetProps = offset && { offsetX: offset.x, offsetY: offset.y, offsetZoom: camera.zoom };
+    const offsetProps = { offsetX: offset?.x, offsetY: offset?.y, zoom: camera.zoom };
     const groupIds = groupsById.get(userId);
     if (groupIds) {
       return (
@@ -86,7 +86,7 @@ const TripMarkers = ({ tripId, camera, viewport, onSelectMember }) => {
   if (!mode) return null;
   return (
     <>
-      {destination && <DestinationMarker destination={destination} />}
+      {destination && <DestinationMarker destination={destination} zoom={camera.zoom} />}
       {locatedMembers.map(renderMarker)}
     </>
   );

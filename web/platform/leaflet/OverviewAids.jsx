@@ -27,7 +27,7 @@ const OverviewAids = ({ overview: { layer, listTowns }, size, bottomInset }) => 
     <>
       <ScaleBar camera={camera} bottomInset={bottomInset} />
       {selectTownPointers(listTowns(), camera, size).map((pointer) => (
-        <TownPointer key={pointer.town.id} {...pointer} />
+        <TownPointer key={pointer.town.id} zoom={camera.zoom} {...pointer} />
       ))}
     </>
   );

@@ -5,6 +5,7 @@ import {
   LineSymbolizer,
   OffsetTextSymbolizer,
   Padding,
+  PolygonSymbolizer,
   TextPlacements,
 } from "protomaps-leaflet";
 import mapColors from "@assets/mapColors";
@@ -22,8 +23,20 @@ const CITY_FONT = `400 13px ${typography.caption.fontFamily}, sans-serif`;
 /** Has a letter from each subset of the font that town names use. */
 const FONT_SAMPLE_TEXT = "ałế";
 
+/** Below this zoom level, a coast's corners are too small to see and too many to round quickly. */
+const MIN_ROUNDED_ZOOM = 9;
+
 const PAINT_RULES = [
-  { dataLayer: "land", symbolizer: createLandSymbolizer(mapColors.land) },
+  {
+    dataLayer: "land",
+    maxzoom: MIN_ROUNDED_ZOOM - 1,
+    symbolizer: new PolygonSymbolizer({ fill: mapColors.land }),
+  },
+  {
+    dataLayer: "land",
+    minzoom: MIN_ROUNDED_ZOOM,
+    symbolizer: createLandSymbolizer(mapColors.land),
+  },
   { dataLayer: "borders", symbolizer: new LineSymbolizer({ color: mapColors.border, width: 0.8 }) },
 ];
 
