@@ -6,7 +6,7 @@ import palette from "@assets/palette";
 import AppText from "@components/AppText";
 import RequestError from "@components/RequestError";
 import useRequest from "@hooks/useRequest";
-import { selectHasMessages } from "@redux/selectors/chatSelectors";
+import { selectHasMessages, selectHistory } from "@redux/selectors/chatSelectors";
 import { selectTripPhase, TripPhase } from "@redux/selectors/tripSelectors";
 import { fetchClosedTripMessages } from "@redux/thunks/chatHistoryThunks";
 import ChatPlaceholder from "./ChatPlaceholder";
@@ -17,6 +17,7 @@ import MessageList from "./MessageList";
 const ChatPanel = ({ tripId, isVisible = true }) => {
   const phase = useSelector((state) => selectTripPhase(state, tripId));
   const hasMessages = useSelector((state) => selectHasMessages(state, tripId));
+  const hasHistory = useSelector((state) => selectHistory(state, tripId) !== undefined);
   const { sendRequest, isPending, error } = useRequest(fetchClosedTripMessages);
   const listRef = useRef(null);
   const isReadOnly = phase !== TripPhase.ACTIVE;
@@ -35,21 +36,33 @@ const ChatPanel = ({ tripId, isVisible = true }) => {
         style={styles.error}
       />
       <View style={styles.messages}>
-        {!hasMessages && (
-          <ChatPlaceholder tripId={tripId} isLoading={isPending} hasError={fetchError !== null} />
-        )}
         {/* A hidden FlashList measures every row as empty, and would render them all. */}
-        {hasMessages && isVisible && (
-          <MessageList key={tripId} ref={listRef} tripId={tripId} isReadOnly={isReadOnly} />
+        {isVisible && (
+          <MessageList
+            // The first history decides at which message the list opens.
+            key={`${tripId}:${hasHistory}`}
+            ref={listRef}
+            tripId={tripId}
+            isReadOnly={isReadOnly}
+            placeholder={
+              !hasMessages && (
+                <ChatPlaceholder
+                  tripId={tripId}
+                  isLoaded={hasHistory && !isPending}
+                  hasError={fetchError !== null}
+                />
+              )
+            }
+          />
         )}
       </View>
       {!isReadOnly && (
         <MessageComposer tripId={tripId} onSend={() => listRef.current?.showLatestMessage()} />
       )}
-      {isReadOnly && hasMessages && (
+      {isReadOnly && (
         <AppText variant="small" color={palette.textMuted} style={styles.readOnlyNote}>
-          {phase === TripPhase.ENDED ? "This trip has ended." : "You're no longer on this trip."}{" "}
-          The chat is read-only.
+          {phase === TripPhase.ENDED ? "Trip ended." : "You're no longer on this trip."} The chat is
+          read-only.
         </AppText>
       )}
     </View>

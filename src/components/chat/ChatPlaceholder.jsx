@@ -2,7 +2,6 @@ import { ScrollView, StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 import { EmptyChatIllustration } from "@assets/illustrations";
 import EmptyState from "@components/EmptyState";
-import { selectHistory } from "@redux/selectors/chatSelectors";
 import { selectTripPhase, TripPhase } from "@redux/selectors/tripSelectors";
 import { selectIsSocketOffline } from "@redux/slices/connectionSlice";
 import LoadingRow from "./LoadingRow";
@@ -26,11 +25,10 @@ const getTexts = ({ phase, isLoaded, isOffline, hasError }) => {
 };
 
 /** Replaces the list while there is no message to show. */
-const ChatPlaceholder = ({ tripId, isLoading, hasError }) => {
+const ChatPlaceholder = ({ tripId, isLoaded, hasError }) => {
   const phase = useSelector((state) => selectTripPhase(state, tripId));
-  const hasHistory = useSelector((state) => selectHistory(state, tripId) !== undefined);
   const isOffline = useSelector((state) => selectIsSocketOffline(state, tripId));
-  const texts = getTexts({ phase, isLoaded: hasHistory && !isLoading, isOffline, hasError });
+  const texts = getTexts({ phase, isLoaded, isOffline, hasError });
 
   return (
     <ScrollView tabIndex={0} contentContainerStyle={styles.content}>

@@ -27,8 +27,11 @@ const PLATFORM_PROPS = Platform.select({
 const getRowKey = ({ key }) => key;
 const getRowType = ({ type }) => type;
 
-/** Opens at the first unread message, or else at the end. `ref` has `showLatestMessage()`. */
-const MessageList = ({ tripId, isReadOnly, ref }) => {
+/**
+ * Opens at the first unread message, or else at the end. A `placeholder` replaces the list. `ref` has
+ * `showLatestMessage()`.
+ */
+const MessageList = ({ tripId, isReadOnly, placeholder, ref }) => {
   const history = useSelector((state) => selectHistory(state, tripId));
   const unsentMessages = useSelector((state) => selectUnsentMessages(state, tripId));
   const membersById = useSelector((state) => selectMembersById(state, tripId));
@@ -71,6 +74,8 @@ const MessageList = ({ tripId, isReadOnly, ref }) => {
     ),
     [isOffline, isReadOnly, tripId],
   );
+
+  if (placeholder) return placeholder;
 
   return (
     <View style={styles.container}>
