@@ -13,7 +13,7 @@ const ScreenHeader = ({ title, onBack, onClose }) => (
       {onClose && <IconButton icon={X} label="Close" onPress={() => onClose()} />}
     </View>
     {Boolean(title) && (
-      <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+      <AppText role="heading" variant="heading" style={styles.title}>
         {title}
       </AppText>
     )}

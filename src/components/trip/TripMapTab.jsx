@@ -31,20 +31,28 @@ const TripMapTab = ({ tripId, header, notice, hasGloveButton = false, onSelectMe
     }),
     [topInset, controlsBottom, hiddenHeight],
   );
+  const noticesStyle = [styles.column, styles.notices, !header && styles.centeredNotices];
 
   return (
     <View style={styles.tab}>
-      <View
-        style={[styles.overlay, { paddingTop: safeAreaInsets.top + 8 }]}
-        // A hidden tab is laid out with a height of 0.
-        onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setTopInset(layout.height)}
-      >
-        {header}
-        <View style={[styles.notices, !header && styles.centeredNotices]}>
-          {header && <TripChips tripId={tripId} />}
-          {notice}
+      <View style={styles.overlay}>
+        <View
+          style={[styles.column, { paddingTop: safeAreaInsets.top + 8 }]}
+          // A hidden tab is laid out with a height of 0.
+          onLayout={({ nativeEvent: { layout } }) =>
+            layout.height > 0 && setTopInset(layout.height)
+          }
+        >
+          {header}
+          <View style={noticesStyle}>
+            {header && <TripChips tripId={tripId} />}
+            {notice}
+            <LocationNotice tripId={tripId} style={metrics.shadow} />
+          </View>
+        </View>
+        {/* Not part of the inset, because the camera must not move to tiles that cannot load. */}
+        <View style={noticesStyle}>
           <ConnectionBanner isFloating tripId={tripId} />
-          <LocationNotice tripId={tripId} style={metrics.shadow} />
         </View>
       </View>
       <TripMap tripId={tripId} insets={insets} onSelectMember={onSelectMember} />
@@ -67,6 +75,7 @@ const styles = StyleSheet.create({
     gap: 6,
     pointerEvents: "box-none",
   },
-  notices: { gap: 6, paddingHorizontal: 8, pointerEvents: "box-none" },
+  column: { gap: 6, pointerEvents: "box-none" },
+  notices: { paddingHorizontal: 8 },
   centeredNotices: { width: "100%", maxWidth: metrics.maxContentWidth, alignSelf: "center" },
 });
