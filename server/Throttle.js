@@ -1,5 +1,6 @@
 /** Timers are aligned to this period, so that the throttles of many trips share one wake-up. */
-const TIMER_ALIGNMENT_MS = 20;
+const TIMER_ALIGNMENT_MS = 50;
+const MAX_TIMER_LATENESS_MS = 10;
 
 /** Runs `callback` on request, at most once per `intervalMs`. */
 export class Throttle {
@@ -19,16 +20,17 @@ export class Throttle {
     const now = performance.now();
     const dueAt = Math.max(now + delayMs, this.#lastRunAt + this.#intervalMs);
     if (dueAt <= now) {
-      this.runCallback();
+      this.runCallback(now);
       return;
     }
     const alignedDueAt = Math.ceil(dueAt / TIMER_ALIGNMENT_MS) * TIMER_ALIGNMENT_MS;
-    this.#timeout = setTimeout(() => this.runCallback(), Math.ceil(alignedDueAt - now));
+    this.#timeout = setTimeout(() => this.runCallback(alignedDueAt), Math.ceil(alignedDueAt - now));
   }
 
-  runCallback() {
+  /** The next interval starts at `dueAt`, so that slightly late timers do not accumulate drift. */
+  runCallback(dueAt) {
     this.#timeout = null;
-    this.#lastRunAt = performance.now();
+    this.#lastRunAt = Math.max(dueAt, performance.now() - MAX_TIMER_LATENESS_MS);
     this.#callback();
   }
 

@@ -155,6 +155,17 @@ describe("real-time deadlines, on fake timers", () => {
     },
   );
 
+  test("a socket that has just sent a frame gets no ping", async () => {
+    const { ria } = await startCrew();
+    const handlePing = jest.fn();
+    ria.socket.webSocket.on("ping", handlePing);
+    for (let index = 0; index < 12; index += 1) {
+      jest.advanceTimersByTime(9000);
+      await ria.socket.drainEvents();
+    }
+    expect(handlePing).not.toHaveBeenCalled();
+  });
+
   test("a rate-limited message is accepted after retryAfterMs", async () => {
     const { ria } = await startCrew({ limits: { chatRate: { count: 1, windowMs: 5000 } } });
     await ria.socket.sendMessage("First");
