@@ -12,6 +12,10 @@ export default defineConfig(({ mode }) =>
       outDir: path.join(import.meta.dirname, "dist/web"),
       // In uncompressed kilobytes. It corresponds to the entry chunk's budget of 200 KB in Brotli.
       chunkSizeWarningLimit: 730,
+      rolldownOptions: {
+        // The package does not declare `sideEffects`, so its unused XML parser would be bundled.
+        treeshake: { moduleSideEffects: [{ test: /react-native-svg/, sideEffects: false }] },
+      },
     },
   }),
 );

@@ -9,33 +9,31 @@ const LOCK_NAME = "roamcall-active-tab";
 const createTabLock = ({ onAcquired, onLost }) => {
   let queuedRequest = new AbortController();
 
-  const requestLock = async (options) => {
+  const requestLock = async (options, onGranted) => {
     let wasGranted = false;
     try {
       await navigator.locks.request(LOCK_NAME, options, () => {
         wasGranted = true;
-        onAcquired();
+        onGranted?.();
         return new Promise(() => {});
       });
     } catch (error) {
       // An AbortError means that the lock was stolen, or that `acquire` cancelled this request.
       if (error.name !== "AbortError") throw error;
-      if (!wasGranted) return;
+      if (!wasGranted && !options.steal) return;
       onLost();
       queuedRequest = new AbortController();
-      requestLock({ signal: queuedRequest.signal });
+      requestLock({ signal: queuedRequest.signal }, onAcquired);
     }
   };
 
   return {
     acquire() {
-      // An insecure origin has no Web Locks, and no location or microphone either.
-      if (!window.isSecureContext) {
-        onAcquired();
-        return;
-      }
       queuedRequest.abort();
-      requestLock({ steal: true });
+      // An insecure origin has no Web Locks, and no location or microphone either.
+      if (window.isSecureContext) requestLock({ steal: true });
+      // A steal always succeeds, so the page does not wait for its grant.
+      onAcquired();
     },
   };
 };
