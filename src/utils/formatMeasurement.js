@@ -32,6 +32,14 @@ export const createMeasurementFormatters = (locale) => {
       const value = distanceM / longUnit.lengthM;
       return `${(value < 9.95 ? decimalFormat : integerFormat).format(value)} ${longUnit.symbol}`;
     },
+    /** Returns `{distanceM, text}` for a scale bar: 1, 2 or 5 units times a power of ten. */
+    getScaleDistance(maxDistanceM) {
+      const { symbol, lengthM } = maxDistanceM < longUnit.lengthM ? shortUnit : longUnit;
+      const maxValue = maxDistanceM / lengthM;
+      const magnitude = 10 ** Math.floor(Math.log10(maxValue));
+      const value = magnitude * ([5, 2].find((factor) => factor * magnitude <= maxValue) ?? 1);
+      return { distanceM: value * lengthM, text: `${integerFormat.format(value)} ${symbol}` };
+    },
     /** Returns text such as "62 km/h". */
     formatSpeed: (speedMps) =>
       `${integerFormat.format((speedMps * 3600) / longUnit.lengthM)} ${longUnit.speedSymbol}`,
@@ -39,6 +47,6 @@ export const createMeasurementFormatters = (locale) => {
 };
 
 /** These follow the device's locale. */
-export const { formatDistance, formatSpeed } = createMeasurementFormatters(
+export const { formatDistance, formatSpeed, getScaleDistance } = createMeasurementFormatters(
   new Intl.NumberFormat().resolvedOptions().locale,
 );

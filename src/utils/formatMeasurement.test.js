@@ -26,3 +26,14 @@ test.each([
 ])("in %s, %d meters per second is %s", (locale, speedMps, expectedText) => {
   expect(createMeasurementFormatters(locale).formatSpeed(speedMps)).toBe(expectedText);
 });
+
+test.each([
+  ["de-DE", 999, "500 m", 500],
+  ["de-DE", 1000, "1 km", 1000],
+  ["de-DE", 49_000, "20 km", 20_000],
+  ["en-US", 1500, "2,000 ft", 609.6],
+  ["en-GB", 3400, "2 mi", 3218.688],
+])("in %s, a scale bar of up to %d meters shows %s", (locale, maxDistanceM, text, distanceM) => {
+  const { getScaleDistance } = createMeasurementFormatters(locale);
+  expect(getScaleDistance(maxDistanceM)).toEqual({ text, distanceM: expect.closeTo(distanceM) });
+});

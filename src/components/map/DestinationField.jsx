@@ -13,16 +13,14 @@ import ListRow from "../ListRow";
 import DestinationSearch from "./DestinationSearch";
 import PinPicker from "./PinPicker";
 
-/** `value` is `{name, lat, lon}` or null. */
-const DestinationField = ({ value, onChange, label = "Destination (optional)" }) => {
+/** `field` is the result of `useDestinationField`. */
+const DestinationField = ({ field, label = "Destination (optional)" }) => {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  /** A trip does not store the region of its destination, so it is known only after a search. */
-  const [region, setRegion] = useState();
+  const { value, selection, selectDestination } = field;
 
-  const selectDestination = (destination, destinationRegion) => {
+  const confirmPin = (destination) => {
     setIsPickerOpen(false);
-    setRegion(destinationRegion);
-    onChange(destination);
+    selectDestination(destination);
   };
   const openPicker = () => {
     Keyboard.dismiss();
@@ -31,14 +29,14 @@ const DestinationField = ({ value, onChange, label = "Destination (optional)" })
 
   return (
     <View style={styles.field}>
-      {value ? (
+      {selection.destination ? (
         <View style={styles.selection}>
           <AppText variant="label">{label}</AppText>
           <View style={styles.card}>
             <ListRow
               icon={Flag}
               label={value.name}
-              description={region ?? formatCoordinates(value)}
+              description={selection.region ?? formatCoordinates(value)}
             >
               <IconButton
                 icon={X}
@@ -50,7 +48,7 @@ const DestinationField = ({ value, onChange, label = "Destination (optional)" })
           </View>
         </View>
       ) : (
-        <DestinationSearch label={label} onSelect={selectDestination} />
+        <DestinationSearch label={label} field={field} />
       )}
       <Button
         title={value ? "Move the pin" : "Set the pin on the map"}
@@ -63,7 +61,7 @@ const DestinationField = ({ value, onChange, label = "Destination (optional)" })
       {isPickerOpen && (
         <PinPicker
           destination={value}
-          onConfirm={selectDestination}
+          onConfirm={confirmPin}
           onClose={() => setIsPickerOpen(false)}
         />
       )}

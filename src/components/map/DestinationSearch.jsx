@@ -3,17 +3,10 @@ import Search from "lucide-react-native/icons/search";
 import SearchX from "lucide-react-native/icons/search-x";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import X from "lucide-react-native/icons/x";
-import { useMemo, useState } from "react";
 import { ActivityIndicator, View } from "react-native";
 import palette from "@assets/palette";
 import useAnnouncement from "@hooks/useAnnouncement";
-import usePlaceSearch from "@hooks/usePlaceSearch";
-import {
-  createDestination,
-  formatCoordinates,
-  InputError,
-  parseDestinationInput,
-} from "@utils/map/destinationInput";
+import { createDestination, formatCoordinates, InputError } from "@utils/map/destinationInput";
 import Button from "../Button";
 import IconButton from "../IconButton";
 import ListRow from "../ListRow";
@@ -29,41 +22,39 @@ const INPUT_ERROR_TEXTS = {
 };
 
 /** A field for a place name, coordinates or a map link, with its results below it. */
-const DestinationSearch = ({ label, onSelect }) => {
-  const [text, setText] = useState("");
-  const { destination, error, query } = useMemo(() => parseDestinationInput(text), [text]);
-  const { places, isPending, hasFailed, retrySearch } = usePlaceSearch(query);
+const DestinationSearch = ({ label, field: { input, inputProps, search, selectDestination } }) => {
+  const { destination, error, query } = input;
+  const { places, isPending, hasFailed, retrySearch } = search;
   const results = destination
     ? [{ ...destination, region: formatCoordinates(destination) }]
     : places;
   const hasNoResults = Boolean(query) && !isPending && !hasFailed && results.length === 0;
   useAnnouncement(hasFailed && SEARCH_ERROR_TEXT);
 
-  const selectResult = (result) => onSelect(createDestination(result), result.region);
+  const selectResult = (result) => selectDestination(createDestination(result), result.region);
 
   return (
     <View>
       <TextField
         label={label}
         icon={Search}
-        value={text}
+        {...inputProps}
         placeholder="Town, airport or coordinates"
-        errorText={INPUT_ERROR_TEXTS[error]}
+        errorText={INPUT_ERROR_TEXTS[error] ?? inputProps.errorText}
         maxLength={MAX_INPUT_LENGTH}
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="search"
-        onChangeText={setText}
         onSubmitEditing={() => !isPending && results.length > 0 && selectResult(results[0])}
         trailing={
           <>
             {isPending && <ActivityIndicator aria-label="Searching" color={palette.textMuted} />}
-            {text !== "" && (
+            {inputProps.value !== "" && (
               <IconButton
                 icon={X}
                 label="Clear search"
                 variant="plain"
-                onPress={() => setText("")}
+                onPress={() => inputProps.onChangeText("")}
               />
             )}
           </>

@@ -2,15 +2,16 @@ import { getDistance } from "geolib";
 import { StyleSheet, View } from "react-native";
 import mapColors from "@assets/mapColors";
 import palette from "@assets/palette";
-import { formatDistance } from "@utils/formatMeasurement";
+import { getScaleDistance } from "@utils/formatMeasurement";
 import { offsetPosition } from "@utils/map/camera";
 import AppText from "../AppText";
 
-const BAR_WIDTH = 56;
+const MAX_BAR_WIDTH = 60;
 
 const ScaleBar = ({ camera, bottomInset }) => {
-  const barEnd = offsetPosition(camera, { x: BAR_WIDTH, y: 0 }, camera.zoom);
-  const distanceText = formatDistance(getDistance(camera, barEnd));
+  const barEnd = offsetPosition(camera, { x: MAX_BAR_WIDTH, y: 0 }, camera.zoom);
+  const maxDistanceM = getDistance(camera, barEnd);
+  const { distanceM, text: distanceText } = getScaleDistance(maxDistanceM);
   return (
     <View
       role="img"
@@ -25,7 +26,7 @@ const ScaleBar = ({ camera, bottomInset }) => {
       >
         {distanceText}
       </AppText>
-      <View style={styles.bar} />
+      <View style={[styles.bar, { width: (MAX_BAR_WIDTH * distanceM) / maxDistanceM }]} />
     </View>
   );
 };
@@ -36,16 +37,16 @@ const styles = StyleSheet.create({
   scale: {
     position: "absolute",
     right: 4,
+    alignItems: "center",
     paddingHorizontal: 7,
     paddingBottom: 3,
     borderRadius: 8,
     backgroundColor: mapColors.attributionSurface,
     pointerEvents: "none",
   },
-  distance: { marginBottom: -3, fontSize: 11, lineHeight: 14, textAlign: "center" },
+  distance: { marginBottom: -1, fontSize: 11, lineHeight: 14 },
   bar: {
-    width: BAR_WIDTH,
-    height: 5,
+    height: 4,
     borderWidth: 1,
     borderTopWidth: 0,
     borderColor: palette.primaryRaised,

@@ -17,7 +17,7 @@ import TripCamera from "./TripCamera";
 import TripMarkers from "./TripMarkers";
 
 const NO_FIX_TEXT = "Your location isn't on the map right now.";
-const { haloSize, maxLabelWidth, pinHeight } = markerMetrics;
+const { maxLabelWidth, pinHeight, ringSize } = markerMetrics;
 
 /** `followZoom` is set while the camera follows the user. A manual camera is null. */
 const FIT_TRACKING = { followZoom: null };
@@ -27,7 +27,7 @@ const createViewport = (size, topInset, bottomInset) => ({
   ...size,
   padding: {
     top: topInset + pinHeight,
-    right: BUTTON_COLUMN_WIDTH + haloSize / 2,
+    right: BUTTON_COLUMN_WIDTH + ringSize / 2,
     bottom: bottomInset + pinHeight,
     left: maxLabelWidth / 2,
   },

@@ -14,6 +14,7 @@ import TextField from "@components/TextField";
 import DisplayNameField from "@components/trip/DisplayNameField";
 import LocationExplanation from "@components/trip/LocationExplanation";
 import ModeField from "@components/trip/ModeField";
+import useDestinationField from "@hooks/useDestinationField";
 import useDiscardConfirmation from "@hooks/useDiscardConfirmation";
 import useField, { validateFields } from "@hooks/useField";
 import useTripCreation from "@hooks/useTripCreation";
@@ -35,13 +36,14 @@ const CreateTripScreen = ({ navigation }) => {
   const nameField = useField("", getTripNameError);
   const displayNameField = useField("", getDisplayNameError);
   const [mode, setMode] = useState(DEFAULT_TRIP_MODE);
-  const [destination, setDestination] = useState(null);
-  useDiscardConfirmation(nameField.isDirty || displayNameField.isDirty || destination !== null);
+  const destinationField = useDestinationField();
+  const fields = [nameField, ...(needsDisplayName ? [displayNameField] : []), destinationField];
+  useDiscardConfirmation(fields.some(({ isDirty }) => isDirty));
 
   const submitForm = () => {
-    if (!validateFields(needsDisplayName ? [nameField, displayNameField] : [nameField])) return;
+    if (!validateFields(fields)) return;
     const displayName = needsDisplayName ? displayNameField.value : null;
-    startTrip({ name: nameField.value, mode, destination, displayName });
+    startTrip({ name: nameField.value, mode, destination: destinationField.value, displayName });
   };
 
   return (
@@ -70,7 +72,7 @@ const CreateTripScreen = ({ navigation }) => {
         <DisplayNameField enterKeyHint="done" {...displayNameField.inputProps} />
       )}
       <ModeField value={mode} onChange={setMode} />
-      <DestinationField value={destination} onChange={setDestination} />
+      <DestinationField field={destinationField} />
       <LocationExplanation />
     </FormScreenLayout>
   );

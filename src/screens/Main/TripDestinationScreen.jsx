@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import { shallowEqual, useSelector } from "react-redux";
+import { useSelector } from "react-redux";
 import palette from "@assets/palette";
 import AppText from "@components/AppText";
 import Button from "@components/Button";
@@ -7,7 +7,9 @@ import FormScreenLayout from "@components/layout/FormScreenLayout";
 import ScreenHeader from "@components/layout/ScreenHeader";
 import DestinationField from "@components/map/DestinationField";
 import RequestError from "@components/RequestError";
+import useDestinationField from "@hooks/useDestinationField";
 import useDiscardConfirmation from "@hooks/useDiscardConfirmation";
+import { validateFields } from "@hooks/useField";
 import useRequest from "@hooks/useRequest";
 import { selectLiveTripId, selectTrip } from "@redux/selectors/tripSelectors";
 import { updateTrip } from "@redux/thunks/tripThunks";
@@ -15,11 +17,11 @@ import { updateTrip } from "@redux/thunks/tripThunks";
 const TripDestinationScreen = ({ navigation, route }) => {
   const { tripId } = route.params;
   const savedDestination = useSelector((state) => selectTrip(state, tripId)?.destination ?? null);
-  const [destination, setDestination] = useState(savedDestination);
+  const field = useDestinationField(savedDestination);
+  const { value: destination, isDirty, isEmpty } = field;
   const { sendRequest, isPending, error } = useRequest(updateTrip);
   const [isSaved, setIsSaved] = useState(false);
   const shouldClose = useSelector(selectLiveTripId) !== tripId || isSaved;
-  const isDirty = !shallowEqual(destination, savedDestination);
   useDiscardConfirmation(isDirty && !shouldClose);
 
   useEffect(() => {
@@ -27,6 +29,7 @@ const TripDestinationScreen = ({ navigation, route }) => {
   }, [navigation, shouldClose]);
 
   const saveDestination = async () => {
+    if (!validateFields([field])) return;
     if ((await sendRequest({ tripId, destination })).isSuccess) setIsSaved(true);
   };
 
@@ -37,7 +40,7 @@ const TripDestinationScreen = ({ navigation, route }) => {
         <>
           <RequestError error={error} onRetry={saveDestination} />
           <Button
-            title={savedDestination && !destination ? "Remove destination" : "Save destination"}
+            title={savedDestination && isEmpty ? "Remove destination" : "Save destination"}
             disabled={!isDirty}
             isLoading={isPending}
             onPress={saveDestination}
@@ -48,7 +51,7 @@ const TripDestinationScreen = ({ navigation, route }) => {
       <AppText color={palette.textMuted}>
         Put the pin where you'll meet. Your crew shows as arrived when they get there.
       </AppText>
-      <DestinationField label="Destination" value={destination} onChange={setDestination} />
+      <DestinationField label="Destination" field={field} />
     </FormScreenLayout>
   );
 };
