@@ -92,6 +92,17 @@ describe("storage failures", () => {
     expect(app.getLines()).toEqual(["A", "B"]);
   });
 
+  test("a sent draft is written to the outbox before its own key is removed", async () => {
+    await typeDraft("A");
+    const setItem = jest.spyOn(app.storage, "setItem");
+    const removeItem = jest.spyOn(app.storage, "removeItem");
+    await app.dispatch(sendDraft({ tripId: TRIP_ID }));
+    expect(setItem.mock.calls[0][0]).toContain(StoragePrefix.OUTBOX);
+    expect(setItem.mock.invocationCallOrder[0]).toBeLessThan(
+      removeItem.mock.invocationCallOrder[0],
+    );
+  });
+
   test("with full storage, the user is told and the text returns to the draft", async () => {
     const setItem = jest.spyOn(app.storage, "setItem").mockRejectedValue(new Error("Disk full"));
     await typeDraft("A");

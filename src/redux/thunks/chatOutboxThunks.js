@@ -77,8 +77,10 @@ export const sendDraft =
   async (dispatch, getState) => {
     const { success, data: text } = messageTextSchema.safeParse(selectDraft(getState(), tripId));
     if (!success) return;
+    // The entry's write starts before the draft's removal, so that storage always holds the text.
+    const sendPromise = dispatch(sendMessage({ tripId, text }));
     dispatch(draftChanged({ tripId, text: "" }));
-    await dispatch(sendMessage({ tripId, text }));
+    await sendPromise;
   };
 
 /** Moves a failed message to the end of the queue. It keeps its `clientId`. */
