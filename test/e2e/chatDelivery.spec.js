@@ -33,7 +33,10 @@ test("acceptance check 8: messages sent offline go from pending to sent, appear 
   joinInBrowser,
 }) => {
   const { page, proxy, trip } = await openOwnerTrip({ hasProxy: true });
-  const ria = await joinInBrowser(trip);
+  // Ria's clock is 10 minutes fast, and her message must still precede the later ones.
+  const ria = await joinInBrowser(trip, {
+    prepare: (client) => client.page.clock.setSystemTime(Date.now() + 10 * 60_000),
+  });
   const queuedTexts = ["In the tunnel", "Nearly through", "Out again"];
   const allTexts = ["Where are you?", ...queuedTexts];
   await openTab(ria.page, "Chat");
