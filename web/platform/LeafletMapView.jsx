@@ -1,13 +1,6 @@
 import "leaflet/dist/leaflet.css";
 import "./leaflet/leafletMap.css";
-import {
-  useEffect,
-  useEffectEvent,
-  useImperativeHandle,
-  useLayoutEffect,
-  useRef,
-  useState,
-} from "react";
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import metrics from "@assets/metrics";
 import MapOverlayContext from "@components/map/MapOverlayContext";
@@ -63,10 +56,6 @@ const LeafletMapView = ({
       container.remove();
     };
   }, []);
-
-  useLayoutEffect(() => {
-    instance?.map.invalidateSize();
-  }, [instance, size]);
 
   useImperativeHandle(ref, () => instance, [instance]);
 

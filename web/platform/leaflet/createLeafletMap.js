@@ -25,7 +25,6 @@ const createLeafletMap = (container, options) => {
     zoomControl: false,
     boxZoom: false,
     wheelPxPerZoomLevel: WHEEL_PIXELS_PER_ZOOM_LEVEL,
-    // Leaflet would measure a hidden tab as empty.
     trackResize: false,
     zoomAnimation: isAnimated,
     fadeAnimation: isAnimated,
@@ -71,6 +70,11 @@ const createLeafletMap = (container, options) => {
     ({ touches }) => touches.length > 1 && reportGesture(),
     listenerOptions,
   );
+  // A hidden screen has no size. The map keeps its last one, and is measured once it is shown.
+  const resizeObserver = new ResizeObserver(
+    () => container.clientWidth > 0 && map.invalidateSize(),
+  );
+  resizeObserver.observe(container);
   onCameraIdle(initialCamera);
 
   // `setView` starts its zoom animation in the next frame, which is when `isZooming` becomes true.
@@ -93,6 +97,7 @@ const createLeafletMap = (container, options) => {
       ),
     dispose() {
       subscription.abort();
+      resizeObserver.disconnect();
       scheduleAction(() => map.remove());
     },
   };
