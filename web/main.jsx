@@ -1,7 +1,7 @@
 import { createRoot } from "react-dom/client";
-import AppProviders from "@components/layout/AppProviders";
 import createAppStore from "@redux/createAppStore";
 import InactiveTabView from "./components/InactiveTabView";
+import PageProviders from "./components/PageProviders";
 import createTabLock from "./createTabLock";
 import fitToVisualViewport from "./fitToVisualViewport";
 import JoinPage from "./JoinPage";
@@ -17,9 +17,9 @@ const tabLock = createTabLock({
     // A new store reads whatever the previously active tab has written.
     store = createAppStore(services);
     root.render(
-      <AppProviders services={services} store={store}>
+      <PageProviders services={services} store={store}>
         <JoinPage />
-      </AppProviders>,
+      </PageProviders>,
     );
   },
   onLost() {

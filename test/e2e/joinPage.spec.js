@@ -244,7 +244,7 @@ test("the page recovers from chunks that failed to download, once the server is 
   openJoinPage,
 }) => {
   const { trip } = await server.createTrip();
-  const failingNames = new Set(["TripView", "LeafletMapView", "healthz"]);
+  const failingNames = new Set(["TripView", "SheetModal", "LeafletMapView", "healthz"]);
   const isFailingUrl = ({ pathname }) => [...failingNames].some((name) => pathname.includes(name));
   const { page } = await openJoinPage({
     code: trip.code,
@@ -252,7 +252,11 @@ test("the page recovers from chunks that failed to download, once the server is 
   });
   await submitJoinForm(page, "Ria");
   await expect(getHeading(page, "The trip didn't load")).toBeVisible();
-  await expect(getButton(page, "Leave")).toBeVisible();
+  await getButton(page, "Leave").click();
+  await confirmLeave(page);
+  await submitJoinForm(page, "Ria");
+  await expect(getHeading(page, "The trip didn't load")).toBeVisible();
+  failingNames.delete("SheetModal");
 
   const restoreChunk = async (name) => {
     const reloadPromise = page.waitForRequest((request) => request.isNavigationRequest());

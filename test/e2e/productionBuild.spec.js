@@ -7,7 +7,8 @@ import { getWebDirectory, ROOT_DIRECTORY } from "./support/directories.js";
 const PHONE_LIBRARY_PATTERN =
   /@react-navigation|bottom-sheet|lottie|react-native-(reanimated|worklets|gesture-handler|keyboard-controller|screens)/;
 const PHONE_OR_DEV_SOURCE_PATTERN = /^(dev|test|server|src\/(navigation|platform|screens))\//;
-const LAZY_LIBRARY_PATTERN = /^node_modules\/(leaflet|protomaps-leaflet|@shopify\/flash-list)\//;
+const LAZY_LIBRARY_PATTERN =
+  /^node_modules\/(leaflet|protomaps-leaflet|@shopify\/flash-list|react-native-web\/.*\/Animated)\//;
 
 const findModulePaths = (chunks, pattern) =>
   chunks

@@ -3,13 +3,12 @@ import { Keyboard } from "react-native";
 import { useSelector } from "react-redux";
 import { DialogsContext } from "@hooks/useDialogs";
 import { selectUserId } from "@redux/slices/sessionSlice";
-import SheetModal from "../layout/SheetModal";
 import ConfirmDialog from "./ConfirmDialog";
 import MenuDialog from "./MenuDialog";
 import ProgressDialog from "./ProgressDialog";
 
 /** Every dialog shares one Modal, because iOS cannot present a Modal while another is closing. */
-const DialogProvider = ({ progressIndicator, children }) => {
+const DialogProvider = ({ SheetComponent, progressIndicator, children }) => {
   const [dialog, setDialog] = useState(null);
   const closeLatestDialogRef = useRef(null);
   const userId = useSelector(selectUserId);
@@ -44,14 +43,14 @@ const DialogProvider = ({ progressIndicator, children }) => {
   return (
     <DialogsContext value={dialogs}>
       {children}
-      <SheetModal
+      <SheetComponent
         isVisible={dialog !== null}
         isCompact={isProgress}
         label={dialog?.props.title}
         onClose={dialog && !isProgress ? () => dialog.onClose(false) : undefined}
       >
         {dialog && <dialog.Component {...dialog.props} onClose={dialog.onClose} />}
-      </SheetModal>
+      </SheetComponent>
     </DialogsContext>
   );
 };

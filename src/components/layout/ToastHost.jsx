@@ -20,10 +20,10 @@ const toastConfig = {
 };
 
 /** Shows each toast dispatched with `displayToast`. */
-const ToastHost = () => {
+const ToastHost = ({ showsEarlierToast = false }) => {
   const toast = useSelector(selectLatestToast);
   // On Android the store outlives the React tree, so a toast can be long past at mount.
-  const [toastAtMount] = useState(toast);
+  const [toastAtMount] = useState(showsEarlierToast ? null : toast);
   const insets = useSafeAreaInsets();
   const isReducedMotion = useReducedMotion();
 
