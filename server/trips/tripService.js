@@ -13,7 +13,7 @@ import {
   toDestinationColumns,
 } from "./tripRules.js";
 
-const EXPIRY_SLICE_TRIP_COUNT = 10;
+const EXPIRY_SLICE_TRIP_COUNT = 4;
 
 /** The life cycle of a trip. Methods take and return rows of the trips table. */
 export const createTripService = ({ clock, database, queries, rooms, chat, users, locations }) => {
