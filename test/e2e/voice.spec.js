@@ -10,6 +10,7 @@ import {
 import { openTab } from "./support/crew.js";
 import expectNoSeriousViolations from "./support/expectNoSeriousViolations.js";
 import { expect, test } from "./support/fixtures.js";
+import { getToast } from "./support/phoneScreens.js";
 import startProtocolSpeech from "./support/startProtocolSpeech.js";
 
 const getMicrophoneStates = (page) =>
@@ -75,7 +76,7 @@ test("acceptance check 7: a press while Jo speaks buzzes, names Jo and opens no 
 
   await getTalkButton(page).hover();
   await page.mouse.down();
-  await expect(page.getByRole("status").getByText("Jo is speaking")).toBeVisible();
+  await expect(getToast(page, "Jo is speaking")).toBeVisible();
   expect(await page.evaluate(() => window.vibrationPatterns)).toHaveLength(1);
   await expectNoSeriousViolations(page);
 
@@ -125,6 +126,27 @@ test("acceptance check 12: Glove mode exits when the bar is full, and not after 
   await page.mouse.up();
   await expect(page.getByRole("tab", { name: "Map", selected: true })).toBeVisible();
   expect(await getMicrophoneStates(page)).toEqual([]);
+});
+
+test("the join page holds a wake lock, and renews it when it is shown again", async ({
+  server,
+  joinInBrowser,
+}) => {
+  const countWakeLocks = () => {
+    window.wakeLockCount = 0;
+    navigator.wakeLock.request = async () => {
+      window.wakeLockCount += 1;
+      return { release() {} };
+    };
+  };
+  const { trip } = await server.createTrip();
+  const { page } = await joinInBrowser(trip, {
+    prepare: ({ context }) => context.addInitScript(countWakeLocks),
+  });
+  const getWakeLockCount = () => page.evaluate(() => window.wakeLockCount);
+  await expect.poll(getWakeLockCount).toBe(1);
+  await page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
+  expect(await getWakeLockCount()).toBe(2);
 });
 
 test("every input starts a transmission, and nothing leaves the microphone open", async ({

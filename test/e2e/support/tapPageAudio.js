@@ -13,6 +13,8 @@ const tapPageAudio = () => {
   const { connect } = AudioNode.prototype;
   const { getUserMedia } = MediaDevices.prototype;
   const tapsByContext = new WeakMap();
+  /** Protects each processor from garbage collection while its stream is read. */
+  const processors = new Set();
 
   window.takeAudioBlocks = (name) => blocksByName[name].splice(0);
   window.microphoneTracks = [];
@@ -32,6 +34,7 @@ const tapPageAudio = () => {
 
   const recordTrack = async (name, track, getPerformanceTime) => {
     const processor = new MediaStreamTrackProcessor({ track, maxBufferSize: 10_000 });
+    processors.add(processor);
     for await (const audioData of processor.readable) {
       blocksByName[name].push({
         time: performance.timeOrigin + getPerformanceTime(audioData),

@@ -5,15 +5,18 @@ class CaptureProcessor extends AudioWorkletProcessor {
     this.isStopped = false;
     this.port.onmessage = () => {
       this.isStopped = true;
-      // Messages are ordered, so `null` follows the last samples.
-      this.port.postMessage(null);
-      this.port.close();
     };
   }
 
   process([[samples]]) {
-    if (samples && !this.isStopped) this.port.postMessage(samples);
-    return !this.isStopped;
+    if (!this.isStopped) {
+      if (samples) this.port.postMessage(samples);
+      return true;
+    }
+    // Messages are ordered, so `null` follows the last samples.
+    this.port.postMessage(null);
+    this.port.close();
+    return false;
   }
 }
 

@@ -10,7 +10,8 @@ const FLUSH_TIMEOUT_MS = 100;
  * Firefox rejects a microphone in a context of another rate. `stop()` resolves after the last call.
  */
 const startCapture = (context, workletPromise, { onSamples, onError }) => {
-  let isStopped = false;
+  const abortController = new AbortController();
+  const { signal } = abortController;
   let tracks = [];
   let sourceNode = null;
   let workletNode = null;
@@ -24,12 +25,13 @@ const startCapture = (context, workletPromise, { onSamples, onError }) => {
   const connectMicrophone = async () => {
     const stream = await navigator.mediaDevices.getUserMedia(CONSTRAINTS);
     tracks = stream.getTracks();
-    if (isStopped) stopTracks();
+    if (signal.aborted) stopTracks();
     // A touch is no user gesture until it ends, but an open microphone also permits `resume`.
     await Promise.all([workletPromise, context.resume()]);
-    if (isStopped) return;
-    Object.assign(tracks[0], { onended: reportInterruption, onmute: reportInterruption });
-    context.addEventListener("statechange", handleStateChange);
+    if (signal.aborted) return;
+    tracks[0].addEventListener("ended", reportInterruption, { signal });
+    tracks[0].addEventListener("mute", reportInterruption, { signal });
+    context.addEventListener("statechange", handleStateChange, { signal });
     workletNode = new AudioWorkletNode(context, "capture", WORKLET_OPTIONS);
     workletNode.port.onmessage = ({ data }) => data && onSamples(data, context.sampleRate);
     sourceNode = new MediaStreamAudioSourceNode(context, { mediaStream: stream });
@@ -39,16 +41,16 @@ const startCapture = (context, workletPromise, { onSamples, onError }) => {
 
   return {
     async stop() {
-      isStopped = true;
+      abortController.abort();
       stopTracks();
-      context.removeEventListener("statechange", handleStateChange);
-      sourceNode?.disconnect();
       if (!workletNode) return;
       await new Promise((resolve) => {
         setTimeout(resolve, FLUSH_TIMEOUT_MS);
         workletNode.port.addEventListener("message", ({ data }) => data === null && resolve());
         workletNode.port.postMessage("stop");
       });
+      // The worklet is collected only after `process` returns false, which requires an input.
+      sourceNode?.disconnect();
       workletNode.port.close();
     },
   };
