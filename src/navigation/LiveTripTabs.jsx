@@ -36,8 +36,10 @@ const LiveTripTabs = ({ tripId }) => {
 
   return (
     <View style={styles.fill}>
-      <View style={[styles.fill, isGloveMode && styles.hidden]}>
+      {/* Unflattening a view reparents its children, and Android then recreates the map. */}
+      <View collapsable={false} style={[styles.fill, isGloveMode && styles.hidden]}>
         <View
+          collapsable={false}
           importantForAccessibility={selectedUserId ? "no-hide-descendants" : "auto"}
           style={styles.fill}
         >
