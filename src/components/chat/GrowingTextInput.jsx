@@ -17,7 +17,7 @@ const GrowingTextInput = ({ label, value, isInvalid, ...inputProps }) => {
     <View style={[styles.box, isFocused && styles.focused, isInvalid && styles.invalid]}>
       {HAS_SIZING_TEXT && (
         <Text aria-hidden style={[styles.text, styles.sizingText]}>
-          {`${value}\u2060`}
+          {`${value || label}\u2060`}
         </Text>
       )}
       <TextInput
