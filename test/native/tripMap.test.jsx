@@ -209,6 +209,19 @@ describe("on Google's map", () => {
     });
   });
 
+  test("a recreated native map receives the current camera and marker positions", async () => {
+    await renderMap();
+    await emitFix(RIA_INDEX, { lat: 37.7, lon: -122.3 });
+    await act(() => advanceTime(2 * GLIDE_DURATION_MS));
+    const expectedCamera = getLastCamera();
+    const nativeMap = screen.getByTestId("native-map");
+    expect(expectedCamera).not.toEqual(nativeMap.props.initialCamera);
+
+    fireEvent(nativeMap, "mapReady");
+    expect(nativeCommands.setCamera).toHaveBeenLastCalledWith(expectedCamera);
+    expect(getMarker("Ria").props.coordinate).toEqual({ latitude: 37.7, longitude: -122.3 });
+  });
+
   test("the pin picker confirms the tapped position", async () => {
     const onConfirm = jest.fn();
     await renderMap(

@@ -28,6 +28,8 @@ const NativeMapView = ({
 }) => {
   const mapRef = useRef(null);
   const [initialCamera] = useState(getInitialCamera);
+  const targetCameraRef = useRef(initialCamera);
+  const [readyCount, setReadyCount] = useState(0);
 
   const getCamera = async () => {
     const { center, zoom } = await mapRef.current.getCamera();
@@ -36,11 +38,28 @@ const NativeMapView = ({
   useImperativeHandle(ref, () => ({
     getCamera,
     moveCamera(camera, durationMs) {
+      targetCameraRef.current = camera;
       // `animateCamera` replaces a duration of 0 with 500 ms.
       if (durationMs === 0) mapRef.current.setCamera(toNativeCamera(camera));
       else mapRef.current.animateCamera(toNativeCamera(camera), { duration: durationMs });
     },
   }));
+
+  // Android recreates the native map after it was off screen, and iOS after `display: "none"`. The
+  // new map lacks the effect of every camera and marker command sent in between.
+  const handleMapReady = () => {
+    mapRef.current.setCamera(toNativeCamera(targetCameraRef.current));
+    onCameraIdle(targetCameraRef.current);
+    setReadyCount((count) => count + 1);
+  };
+
+  const handleRegionChangeComplete = async (_region, { isGesture }) => {
+    // `getCamera` rejects if the native view was removed after it sent this event.
+    const camera = await getCamera().catch(() => null);
+    if (!camera) return;
+    if (isGesture) targetCameraRef.current = camera;
+    onCameraIdle(camera);
+  };
 
   return (
     <MapView
@@ -56,15 +75,18 @@ const NativeMapView = ({
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       showsIndoors={false}
-      onMapReady={() => onCameraIdle(initialCamera)}
+      onMapReady={handleMapReady}
       onRegionChangeStart={(_region, { isGesture }) => isGesture && onGestureStart()}
-      // `getCamera` rejects if the native view was removed after it sent this event.
-      onRegionChangeComplete={() => getCamera().then(onCameraIdle, () => {})}
+      onRegionChangeComplete={handleRegionChangeComplete}
       onPress={({ nativeEvent }) => onPress?.(toPosition(nativeEvent.coordinate))}
       onPoiClick={({ nativeEvent }) => onPress?.(toPosition(nativeEvent.coordinate))}
       style={StyleSheet.absoluteFill}
     >
-      <MapOverlayContext value={OVERLAYS}>{children}</MapOverlayContext>
+      {readyCount > 0 && (
+        <MapOverlayContext key={readyCount} value={OVERLAYS}>
+          {children}
+        </MapOverlayContext>
+      )}
     </MapView>
   );
 };
