@@ -70,6 +70,7 @@ describe.each(["ios", "android"])("on %s", (platformName) => {
     context.currentTime = 1;
     await advanceTime(1000);
     expect(takeNativeCalls()).toEqual([["source.stop"], ...DEACTIVATION_CALLS]);
+    expect(context.sourceNodes.map(({ isFinished }) => isFinished)).toEqual([true]);
   });
 
   test("ducking ends within 4 s if the end event never arrives", async () => {

@@ -29,14 +29,17 @@ const createAudioBuffer = (samples, sampleRate) => ({
 });
 
 class AudioBufferQueueSourceNode {
-  /** Every buffer that was enqueued, including cleared ones. */
+  /** Every buffer that was enqueued before `stop`, including cleared ones. */
   buffers = [];
+  /** A drained node processes `stop`, and can be destroyed, only if it is given another buffer. */
+  isFinished = false;
   connect = jest.fn();
   clearBuffers = jest.fn();
   stop = createRecordedFunction("source.stop");
 
   enqueueBuffer(buffer) {
-    this.buffers.push(buffer);
+    if (this.stop.mock.calls.length > 0) this.isFinished = true;
+    else this.buffers.push(buffer);
   }
 
   start(when = 0, offset = -1) {

@@ -35,6 +35,8 @@ const openPlayback = (context, session) => {
     close() {
       sourceNode.clearBuffers();
       sourceNode.stop();
+      // A node with an empty queue never processes `stop`, and would stay in the graph indefinitely.
+      sourceNode.enqueueBuffer(context.createBuffer(1, 1, context.sampleRate));
       releaseSession();
     },
   };
