@@ -44,7 +44,8 @@ const audio = {
 
   /**
    * Takes `{onSamples(samples, sampleRate), onError(error)}` and opens the microphone. Returns
-   * `{stop}`; `stop()` resolves after the last samples.
+   * `{stop}`; `stop()` resolves after the last samples. If the permission has been withdrawn,
+   * a browser's `error.name` is "NotAllowedError".
    */
   startCapture: (callbacks) => getEngine().microphone.startCapture(callbacks),
 

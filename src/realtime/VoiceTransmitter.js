@@ -8,6 +8,11 @@ import { DURATION_WARNING_MS, TalkFailure, TalkState } from "./voice/talkStates"
 export const RELEASE_DELAY_MS = 100;
 /** Capture ends this long before MAX_TRANSMISSION_MS, so that the server accepts the last chunk. */
 const MAX_DURATION_MARGIN_MS = 200;
+/**
+ * A microphone can deliver zeros while it starts, as a Bluetooth headset does. One with a noise gate
+ * does so until the first word, so zeros count as input after this timeout.
+ */
+const SIGNAL_TIMEOUT_MS = 1500;
 
 /**
  * Turns presses of the talk button into transmissions on one trip's socket. The microphone and the
@@ -103,7 +108,7 @@ export default class VoiceTransmitter {
     attempt.encoder = new ChunkEncoder(codec, (chunk) => attempt.pendingChunks.push(chunk));
     attempt.capture = audio.startCapture({
       onSamples: (samples, sampleRate) => this.#handleSamples(attempt, samples, sampleRate),
-      onError: () => this.#handleCaptureError(attempt),
+      onError: (error) => this.#handleCaptureError(attempt, error),
     });
   }
 
@@ -127,6 +132,8 @@ export default class VoiceTransmitter {
 
   #handleSamples(attempt, samples, sampleRate) {
     if (attempt !== this.#attempt || attempt.isFlushed) return;
+    const isStarting = !attempt.hasSamples && Date.now() - attempt.startedAt < SIGNAL_TIMEOUT_MS;
+    if (isStarting && samples.every((sample) => sample === 0)) return;
     attempt.encoder.writeSamples(samples, sampleRate);
     this.#sendPendingChunks(attempt);
     if (!attempt.hasSamples) {
@@ -137,9 +144,10 @@ export default class VoiceTransmitter {
     this.checkDeadlines();
   }
 
-  #handleCaptureError(attempt) {
+  #handleCaptureError(attempt, error) {
     if (attempt !== this.#attempt || !this.#isAttemptHeld()) return;
     if (attempt.hasSamples) this.#interruptCapture(TalkFailure.MICROPHONE_INTERRUPTED);
+    else if (error.name === "NotAllowedError") this.#fail(TalkFailure.MICROPHONE_DENIED);
     else this.#fail(TalkFailure.MICROPHONE_UNAVAILABLE);
   }
 

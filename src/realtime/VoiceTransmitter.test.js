@@ -1,12 +1,19 @@
 import fc from "fast-check";
 import { TransmissionEndReason } from "@common/protocol";
-import { decodeVoiceChunk } from "@common/voiceChunk";
+import { decodeVoiceChunk, VOICE_SAMPLE_RATE } from "@common/voiceChunk";
 import { settingsChanged } from "@redux/slices/settingsSlice";
 import { leaveRequested } from "@redux/slices/tripsSlice";
-import { selectTalkState, talkPressed, talkReleased } from "@redux/slices/voiceSlice";
+import {
+  selectMicrophonePermission,
+  selectSpeakerId,
+  selectTalkState,
+  talkPressed,
+  talkReleased,
+} from "@redux/slices/voiceSlice";
 import { TRIP } from "../../test/support/FakeVoiceServer";
 import launchVoiceStore, { advanceTime } from "../../test/support/launchVoiceStore";
 import { measureSine, SPEECH_PITCH_HZ } from "../../test/support/voiceSignals";
+import { createSilence } from "./voice/pcm";
 import { TalkState } from "./voice/talkStates";
 import { RELEASE_DELAY_MS } from "./VoiceTransmitter";
 
@@ -76,6 +83,27 @@ describe("a press", () => {
     expect(server.speakerId).toBe("jo");
     expect(services.haptics.patternNames).toEqual(["start"]);
     expect(services.audio.playbacks.flatMap(({ segments }) => segments)).toHaveLength(1);
+  });
+
+  test("delays the cue while the microphone delivers zeros, for at most 1.5 s", async () => {
+    const supplyZeros = async (durationMs) => {
+      await advanceTime(durationMs);
+      services.audio.captures.at(-1).onSamples(createSilence(durationMs), VOICE_SAMPLE_RATE);
+    };
+    await pressButton();
+    await supplyZeros(900);
+    expect(services.haptics.patternNames).toEqual([]);
+    await client.supplySpeech(50);
+    expect(services.haptics.patternNames).toEqual(["start"]);
+    await supplyZeros(250);
+    expect(server.receivedChunks).toHaveLength(1);
+    await releaseButton();
+
+    await pressButton();
+    await supplyZeros(1450);
+    expect(client.select(selectTalkState)).toBe(TalkState.STARTING);
+    await supplyZeros(50);
+    expect(client.select(selectTalkState)).toBe(TalkState.SPEAKING);
   });
 
   test("keeps pitch and duration when the input rate changes between presses", async () => {
@@ -213,6 +241,15 @@ describe("the microphone permission", () => {
     expectIdle();
   });
 
+  test("counts as denied if the browser refuses the capture after an earlier grant", async () => {
+    await pressButton();
+    services.audio.captures[0].onError({ name: "NotAllowedError" });
+    await advanceTime(100);
+    expect(client.getToastText()).toMatch(/allow the microphone/);
+    expect(client.select(selectMicrophonePermission)).toBe("denied");
+    expect(server.speakerId).toBeNull();
+  });
+
   test("explains a denial", async () => {
     const answerPrompt = await openPrompt();
     await answerPrompt("denied");
@@ -256,6 +293,13 @@ describe("a transmission ends", () => {
     expect(client.getToastText()).toMatch(/^You were cut off/);
     expect(services.haptics.patternNames).toEqual(["start", "error"]);
     expectIdle();
+  });
+
+  test("and no longer shows this user as the speaker while offline", async () => {
+    server.mode = "refusing";
+    server.closeSockets();
+    await advanceTime();
+    expect(client.select(selectSpeakerId)).toBeNull();
   });
 
   test("with a notice within 8 s when packets are dropped silently", async () => {

@@ -5,7 +5,11 @@ import VoiceTransmitter from "@realtime/VoiceTransmitter";
 import { selectCanReplay, selectOtherSpeakerName } from "../../selectors/voiceSelectors";
 import { selectUserId } from "../../slices/sessionSlice";
 import { selectSettings } from "../../slices/settingsSlice";
-import { selectMicrophonePermission, voiceStatusChanged } from "../../slices/voiceSlice";
+import {
+  selectFloorHolderId,
+  selectMicrophonePermission,
+  voiceStatusChanged,
+} from "../../slices/voiceSlice";
 import createTalkFeedback from "./createTalkFeedback";
 
 /** Chunks are not acknowledged, so only a ping tells a speaker that the connection is dead. */
@@ -66,6 +70,9 @@ const createVoiceSession = (context, tripId) => {
     onFailure(failure, speakerName) {
       feedback.signalFailure(failure, selectOtherSpeakerName(getState()) ?? speakerName);
       if (failure === TalkFailure.NO_CONNECTION) probeSocket();
+      // Safari and Firefox prompt again after a temporary grant, and report no refusal of that prompt.
+      if (failure === TalkFailure.MICROPHONE_DENIED)
+        updateStatus({ microphonePermission: "denied" });
     },
   });
 
@@ -92,8 +99,15 @@ const createVoiceSession = (context, tripId) => {
       receiver.handleSpeakerChange(speaker?.userId === selectUserId(getState()) ? null : speaker);
     },
     handleConnectionChange(isConnected) {
-      if (isConnected) loadCodec();
-      else transmitter.handleDisconnect();
+      if (isConnected) {
+        loadCodec();
+        return;
+      }
+      transmitter.handleDisconnect();
+      // No end event can arrive, and the receiver's stall timeout covers only other speakers.
+      if (selectFloorHolderId(getState()) === selectUserId(getState())) {
+        updateStatus({ floorHolderId: null });
+      }
     },
     toggleReplay() {
       if (!selectCanReplay(getState())) return;
