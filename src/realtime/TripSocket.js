@@ -29,6 +29,8 @@ export const BACKGROUND_PING_INTERVAL_MS = 25_000;
 export const PONG_TIMEOUT_MS = 5000;
 /** A disconnection shorter than this is not reported as `isOffline`. */
 export const OFFLINE_DELAY_MS = 2000;
+/** A LIVE socket goes longer than this without a frame only if the heartbeat was suspended. */
+export const MAX_FRAME_INTERVAL_MS = BACKGROUND_PING_INTERVAL_MS + PONG_TIMEOUT_MS;
 
 const TERMINAL_CLOSE_CODES = Object.values(CloseCode);
 
@@ -53,6 +55,7 @@ export default class TripSocket {
   #status = { state: SocketState.IDLE, isOffline: false, closeCode: null };
   #failureCount = 0;
   #isAwaitingPong = false;
+  #lastFrameAt = 0;
   #stateDeadline = new Deadline();
   #offlineDeadline = new Deadline();
 
@@ -105,14 +108,21 @@ export default class TripSocket {
     return true;
   }
 
-  /** Pings a LIVE socket, and reconnects a disconnected one without waiting for its backoff. */
+  /** Sends a LIVE socket's next ping now. */
   probe() {
-    if (this.state === SocketState.LIVE) {
-      if (!this.#isAwaitingPong) this.#sendPing();
-    } else if (this.state === SocketState.CONNECTING || this.state === SocketState.BACKOFF) {
-      this.#failureCount = 0;
-      this.connect();
-    }
+    if (this.state === SocketState.LIVE) this.#sendPing();
+  }
+
+  /**
+   * Handles the return of the network or the app: reconnects at once, unless the socket is LIVE and
+   * answers a ping. Either way the reconnect has OFFLINE_DELAY_MS before it is reported.
+   */
+  resume() {
+    if (this.state === SocketState.IDLE || this.state === SocketState.REFUSED) return;
+    this.#failureCount = 0;
+    const hasRecentFrame = Date.now() - this.#lastFrameAt <= MAX_FRAME_INTERVAL_MS;
+    if (this.state === SocketState.LIVE && hasRecentFrame) this.#sendPing(() => this.connect());
+    else this.connect();
   }
 
   /** Reconnect attempts continue, because the operating system's report can be wrong. */
@@ -126,6 +136,7 @@ export default class TripSocket {
   }
 
   #handleFrame(data) {
+    this.#lastFrameAt = Date.now();
     if (this.#isAwaitingPong) {
       // A snapshot does not reset the backoff, because the server may close again right after it.
       this.#failureCount = 0;
@@ -164,10 +175,11 @@ export default class TripSocket {
     this.#stateDeadline.start(intervalMs, () => this.#sendPing());
   }
 
-  #sendPing() {
+  // PONG_TIMEOUT_MS exceeds OFFLINE_DELAY_MS, so by default a missing pong is reported at once.
+  #sendPing(onTimeout = () => this.#scheduleReconnect({ isOffline: true })) {
+    if (this.#isAwaitingPong) return;
     this.#isAwaitingPong = true;
-    // PONG_TIMEOUT_MS exceeds OFFLINE_DELAY_MS, so a missing pong is reported without a delay.
-    this.#stateDeadline.start(PONG_TIMEOUT_MS, () => this.#scheduleReconnect({ isOffline: true }));
+    this.#stateDeadline.start(PONG_TIMEOUT_MS, onTimeout);
     this.send({ type: ClientEvent.PING });
   }
 

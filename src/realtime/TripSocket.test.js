@@ -5,6 +5,7 @@ import TripSocket, {
   BACKGROUND_PING_INTERVAL_MS,
   CONNECT_TIMEOUT_MS,
   FOREGROUND_PING_INTERVAL_MS,
+  MAX_FRAME_INTERVAL_MS,
   OFFLINE_DELAY_MS,
   PONG_TIMEOUT_MS,
   SNAPSHOT_TIMEOUT_MS,
@@ -214,15 +215,39 @@ describe("reconnecting", () => {
     expect(statuses.slice(offlineIndex).every(({ isOffline }) => isOffline)).toBe(true);
   });
 
-  test.each(["refusing", "silent"])("probe reconnects at once after mode %s", async (mode) => {
+  test.each(["refusing", "silent"])("resume reconnects at once after mode %s", async (mode) => {
     const { server, socket } = await connectSocket({ mode });
     await advanceTime(30_000);
     server.mode = "online";
-    socket.probe();
+    socket.resume();
     await advanceTime(0);
     expect(socket.state).toBe(SocketState.LIVE);
     expect(server.openSockets).toHaveLength(1);
   });
+
+  test("resume keeps a LIVE socket that answers", async () => {
+    const { server, socket } = await connectSocket();
+    socket.resume();
+    await advanceTime(60_000);
+    expect(server.sockets).toHaveLength(1);
+  });
+
+  test.each([
+    { cause: "a network handover", suspendedMs: 0, expectedDelayMs: PONG_TIMEOUT_MS },
+    { cause: "a suspension", suspendedMs: MAX_FRAME_INTERVAL_MS + 1, expectedDelayMs: 0 },
+  ])(
+    "resume replaces a socket lost to $cause in $expectedDelayMs ms, and never reports offline",
+    async ({ suspendedMs, expectedDelayMs }) => {
+      const { server, socket, statuses } = await connectSocket();
+      server.latestSocket.isClosed = true;
+      jest.setSystemTime(Date.now() + suspendedMs);
+      socket.resume();
+      await advanceTime(expectedDelayMs);
+      expect(server.openSockets).toHaveLength(1);
+      expect(socket.state).toBe(SocketState.LIVE);
+      expect(statuses.filter(({ isOffline }) => isOffline)).toEqual([]);
+    },
+  );
 
   test("probe detects a dead LIVE socket within PONG_TIMEOUT_MS", async () => {
     const { server, socket } = await connectSocket();
@@ -245,7 +270,7 @@ describe("reconnecting", () => {
   test.each(Object.values(CloseCode))("only connect follows close code %i", async (closeCode) => {
     const { server, socket, statuses } = await connectSocket();
     server.closeSockets(closeCode);
-    socket.probe();
+    socket.resume();
     await advanceTime(60_000);
     expect(statuses.at(-1)).toEqual({ state: SocketState.REFUSED, isOffline: false, closeCode });
     expect(server.sockets).toHaveLength(1);

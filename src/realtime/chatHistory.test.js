@@ -127,7 +127,7 @@ test("any order of events, pages, deletions and relaunches ends with the server'
       model.loadEverything();
       expect(getSeqs(model.history.messages).join()).toBe(getSeqs(model.serverMessages).join());
     }),
-    { seed: 20_270_107, numRuns: Number(process.env.RUNS ?? 500) },
+    { seed: 20_270_107, numRuns: 500 },
   );
 });
 

@@ -118,6 +118,16 @@ describe("without a connection", () => {
     expect(getServerTexts()).toEqual(["A", "B"]);
   });
 
+  test("a launch with a queue for the live trip opens one socket", async () => {
+    await app.setOnline(false);
+    await app.sendMessages("A");
+    server.mode = "online";
+    server.sockets = [];
+    app = await app.relaunch();
+    expect(app.getLines()).toEqual(["A"]);
+    expect(server.sockets).toHaveLength(1);
+  });
+
   test("the queue drains before a stored Leave is sent", async () => {
     await app.setOnline(false);
     await app.sendMessages("A", "B");

@@ -1,3 +1,4 @@
+import { SocketState } from "@realtime/TripSocket";
 import { StorageKey } from "@utils/storageKeyNames";
 import { deadlineCheckRequested, resyncRequested } from "../lifecycleActions";
 import { persistValue } from "../persistence";
@@ -13,12 +14,13 @@ const registerConnectionListeners = (context) => {
 
   observe(selectLiveTripId, (tripId) => {
     // A socket that another consumer opened is reconnected, so that the live trip gets a snapshot.
-    socketPool.getSocket(tripId)?.connect();
+    const socket = socketPool.getSocket(tripId);
+    if (socket && socket.state !== SocketState.CONNECTING) socket.connect();
     socketPool.requireTrips("liveTrip", tripId ? [tripId] : []);
   });
 
   onAction(reconnectRequested, ({ payload }) => socketPool.getSocket(payload.tripId)?.connect());
-  onAction(resyncRequested, () => socketPool.getSockets().forEach((socket) => socket.probe()));
+  onAction(resyncRequested, () => socketPool.getSockets().forEach((socket) => socket.resume()));
   onAction(deadlineCheckRequested, () =>
     socketPool.getSockets().forEach((socket) => socket.checkDeadlines()),
   );
