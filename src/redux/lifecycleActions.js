@@ -1,16 +1,6 @@
 import { createAction, createAsyncThunk } from "@reduxjs/toolkit";
 import { SecureStorageKey, StorageKey } from "@utils/storageKeyNames";
-
-/** Returns `[[key, value]]`, or `[]` if `json` is corrupt, so that one entry cannot block a launch. */
-const parseEntry = ([key, json], crashReporter) => {
-  try {
-    return [[key, JSON.parse(json)]];
-  } catch {
-    // The SyntaxError quotes the stored text.
-    crashReporter.captureException(new Error(`Storage entry ${key} is not valid JSON`));
-    return [];
-  }
-};
+import readStorageEntries from "./readStorageEntries";
 
 /**
  * Reads device storage once, at launch. The payload is `{entries, token}`, where `entries` maps each
@@ -19,17 +9,10 @@ const parseEntry = ([key, json], crashReporter) => {
 export const restoreStoredState = createAsyncThunk(
   "app/restoreStoredState",
   async (_, { extra }) => {
-    const { storage, secureStorage, crashReporter } = extra;
-    const [jsonByKey, token] = await Promise.all([
-      storage.getAllKeys().then((keys) => storage.getMany(keys)),
-      secureStorage.getItem(SecureStorageKey.TOKEN),
+    const [entries, token] = await Promise.all([
+      readStorageEntries(extra),
+      extra.secureStorage.getItem(SecureStorageKey.TOKEN),
     ]);
-    const entries = Object.fromEntries(
-      Object.entries(jsonByKey)
-        // `json` is null if another tab removed the key between the two reads.
-        .filter(([, json]) => json !== null)
-        .flatMap((entry) => parseEntry(entry, crashReporter)),
-    );
     // The iOS keychain outlives an uninstall, and a restored backup has cached data but no token.
     if (token && entries[StorageKey.SESSION]) return { entries, token };
     return { entries: { [StorageKey.SETTINGS]: entries[StorageKey.SETTINGS] }, token: null };

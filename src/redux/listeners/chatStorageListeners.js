@@ -3,6 +3,7 @@ import { truncateHistory } from "@realtime/chatHistory";
 import { StoragePrefix } from "@utils/storageKeyNames";
 import { restoreStoredState, resyncRequested } from "../lifecycleActions";
 import { persistRecords } from "../persistence";
+import readStorageEntries from "../readStorageEntries";
 import {
   selectDraftsByTripId,
   selectHistoriesByTripId,
@@ -18,7 +19,7 @@ import { selectUserId } from "../slices/sessionSlice";
 /** Stores the recent history, read positions, drafts and outbox, which all tabs share. */
 const registerChatStorageListeners = (context) => {
   const { dispatch, getState, services, onAction, observe } = context;
-  const { storage, storageWriter } = services;
+  const { storageWriter } = services;
   /** An outbox key that this store has held is never imported, even if removing it failed. */
   const knownOutboxKeys = new Set();
 
@@ -39,14 +40,13 @@ const registerChatStorageListeners = (context) => {
   // Takes over the messages that another tab queued, since that tab may have been closed.
   onAction(isAnyOf(resyncRequested, snapshotReceived), async () => {
     const isImportable = (key) => key.startsWith(StoragePrefix.OUTBOX) && !knownOutboxKeys.has(key);
-    const keys = (await storage.getAllKeys()).filter(isImportable);
-    if (keys.length === 0) return;
-    const entries = Object.entries(await storage.getMany(keys))
-      .filter(([key, json]) => json !== null && isImportable(key))
-      .map(([, json]) => JSON.parse(json))
+    const entries = Object.entries(await readStorageEntries(services, isImportable))
+      // An overlapping read may have imported a key meanwhile.
+      .filter(([key]) => isImportable(key))
+      .map(([, entry]) => entry)
       .filter(({ userId }) => userId === selectUserId(getState()))
       .filter(({ tripId }) => selectTrip(getState(), tripId));
-    dispatch(outboxEntriesImported(entries));
+    if (entries.length > 0) dispatch(outboxEntriesImported(entries));
   });
 
   // A stored entry is stale if its acknowledgement was cached before its key was removed.

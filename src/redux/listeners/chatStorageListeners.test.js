@@ -185,6 +185,17 @@ describe("two tabs with one storage", () => {
     expect(secondTab.getLines()).toEqual(["A", "B", "C"]);
   });
 
+  test("a corrupt entry neither blocks the takeover nor puts its text in a crash report", async () => {
+    app.store.dispose();
+    await app.storage.setItem(`${StoragePrefix.OUTBOX}corrupt`, 'secret"}');
+    await secondTab.setOnline(true);
+    expect([...secondTab.getLines()].sort()).toEqual(["A", "B", "C"]);
+    const reportedErrors = secondTab.services.crashReporter.captureException.mock.calls.flat();
+    expect(new Set(reportedErrors.map(({ message }) => message))).toEqual(
+      new Set(["Storage entry outbox:corrupt is not valid JSON"]),
+    );
+  });
+
   test("both drain at once, and each message is sent once", async () => {
     await Promise.all([app.setOnline(true), secondTab.setOnline(true)]);
     expect([...app.getLines()].sort()).toEqual(["A", "B", "C"]);
