@@ -1,7 +1,8 @@
 import { useDispatch, useStore } from "react-redux";
-import { selectHasPendingMessages } from "@redux/selectors/chatSelectors";
+import { selectPendingMessages, selectUnsentMessageCount } from "@redux/selectors/chatSelectors";
 import { displayToast } from "@redux/slices/toastSlice";
 import { leaveRequested } from "@redux/slices/tripsSlice";
+import describeMessageLoss from "@utils/describeMessageLoss";
 import useDialogs from "./useDialogs";
 
 const LEAVE_MESSAGE = "Your crew will stop seeing your location. You can rejoin with the code.";
@@ -14,10 +15,16 @@ const useLeaveTrip = (tripId) => {
   const { confirmAction } = useDialogs();
 
   return async () => {
-    const hasPendingMessages = selectHasPendingMessages(store.getState(), tripId);
+    const pendingCount = selectPendingMessages(store.getState(), tripId).length;
+    const failedCount = selectUnsentMessageCount(store.getState(), tripId) - pendingCount;
+    const sentences = [
+      LEAVE_MESSAGE,
+      pendingCount > 0 && PENDING_MESSAGES_NOTE,
+      describeMessageLoss(failedCount),
+    ];
     const isConfirmed = await confirmAction({
       title: "Leave this trip?",
-      message: hasPendingMessages ? `${LEAVE_MESSAGE} ${PENDING_MESSAGES_NOTE}` : LEAVE_MESSAGE,
+      message: sentences.filter(Boolean).join(" "),
       confirmLabel: "Leave",
       isDestructive: true,
     });

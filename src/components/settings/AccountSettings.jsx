@@ -8,6 +8,7 @@ import { selectLiveTripId } from "@redux/selectors/tripSelectors";
 import { selectIsSignedIn, selectUser } from "@redux/slices/sessionSlice";
 import { displayToast } from "@redux/slices/toastSlice";
 import { deleteAccount, signOut } from "@redux/thunks/sessionThunks";
+import describeMessageLoss from "@utils/describeMessageLoss";
 import ListRow from "../ListRow";
 import SettingsGroup from "./SettingsGroup";
 
@@ -22,10 +23,7 @@ const AccountSettings = () => {
   if (!user) return null;
 
   const endSession = async ({ thunk, sentences, successText, ...dialogProps }) => {
-    const unsentWarning =
-      unsentCount > 0 &&
-      `${unsentCount} unsent ${unsentCount === 1 ? "message" : "messages"} will be lost.`;
-    const message = [unsentWarning, ...sentences].filter(Boolean).join(" ");
+    const message = [describeMessageLoss(unsentCount), ...sentences].filter(Boolean).join(" ");
     if (!(await confirmAction({ ...dialogProps, message, isDestructive: true }))) return;
     if ((await runRequest(thunk())).isSuccess) dispatch(displayToast({ text: successText }));
   };

@@ -1,6 +1,7 @@
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import { useDispatch, useSelector } from "react-redux";
 import { TripEndedIllustration } from "@assets/illustrations";
+import useDialogs from "@hooks/useDialogs";
 import { tripDiscarded } from "@redux/lifecycleActions";
 import { selectUnsentMessageCount } from "@redux/selectors/chatSelectors";
 import {
@@ -9,6 +10,7 @@ import {
   selectTripPhase,
   TripPhase,
 } from "@redux/selectors/tripSelectors";
+import describeMessageLoss from "@utils/describeMessageLoss";
 import Button from "../Button";
 import EmptyState from "../EmptyState";
 import ScreenLayout from "../layout/ScreenLayout";
@@ -23,12 +25,23 @@ const describeEnding = ({ name, closedReason }, { isRemoved, isOwner }) => {
 /** The screen for a trip in phase ENDED or REMOVED. Closing it discards a REMOVED trip. */
 const TripEndedView = ({ tripId, closeLabel, onClose, onOpenChat }) => {
   const dispatch = useDispatch();
+  const { confirmAction } = useDialogs();
   const trip = useSelector((state) => selectTrip(state, tripId));
   const isRemoved = useSelector((state) => selectTripPhase(state, tripId) === TripPhase.REMOVED);
   const isOwner = useSelector((state) => selectIsTripOwner(state, tripId));
-  const hasUnsentMessages = useSelector((state) => selectUnsentMessageCount(state, tripId) > 0);
+  const unsentCount = useSelector((state) => selectUnsentMessageCount(state, tripId));
+  const hasUnsentMessages = unsentCount > 0;
 
-  const closeView = () => {
+  const confirmMessageLoss = () =>
+    confirmAction({
+      title: "Close this trip?",
+      message: describeMessageLoss(unsentCount),
+      confirmLabel: "Close trip",
+      isDestructive: true,
+    });
+
+  const closeView = async () => {
+    if (isRemoved && hasUnsentMessages && !(await confirmMessageLoss())) return;
     onClose();
     if (isRemoved) dispatch(tripDiscarded({ tripId }));
   };

@@ -1,7 +1,11 @@
 import { CloseCode, ServerEvent } from "@common/protocol";
 import { MAX_BACKOFF_MS } from "@realtime/backoff";
 import { StoragePrefix } from "@utils/storageKeyNames";
-import FakeChatServer, { OTHER_USER_ID, TRIP_ID } from "../../../test/support/FakeChatServer";
+import FakeChatServer, {
+  OTHER_USER_ID,
+  SECOND_TRIP_ID,
+  TRIP_ID,
+} from "../../../test/support/FakeChatServer";
 import launchChatStore, { advanceTime } from "../../../test/support/launchChatStore";
 import { deadlineCheckRequested } from "../lifecycleActions";
 import {
@@ -13,9 +17,10 @@ import {
 import { selectTrip, selectTripPhase, TripPhase } from "../selectors/tripSelectors";
 import { messagesRead } from "../slices/chatSlice";
 import { selectLatestToast } from "../slices/toastSlice";
-import { leaveRequested, tripEntered } from "../slices/tripsSlice";
+import { leaveRequested, liveTripSelected, tripEntered } from "../slices/tripsSlice";
 import { fetchClosedTripMessages, fetchOlderMessages } from "../thunks/chatHistoryThunks";
 import { retryMessage } from "../thunks/chatOutboxThunks";
+import { fetchTrips } from "../thunks/tripThunks";
 
 let server;
 let app;
@@ -191,6 +196,37 @@ describe("pending messages that can no longer be sent", () => {
     await closeTrip();
     expect(app.select(selectTrip)).toBeUndefined();
     expect(app.select(selectLatestToast).text).toBe("A message to Coast weekend wasn't sent");
+  });
+
+  test("the user is told if a removal precedes a stored Leave", async () => {
+    await app.dispatch(leaveRequested({ tripId: TRIP_ID }));
+    server.closeSockets(CloseCode.MEMBERSHIP_INACTIVE);
+    await advanceTime();
+    expect(app.select(selectTrip)).toBeUndefined();
+    expect(app.select(selectLatestToast).text).toBe("2 messages to Coast weekend weren't sent");
+  });
+
+  describe("a refresh that no longer lists their trip", () => {
+    const refreshTrips = () => {
+      const data = { activeTrips: [], closedTrips: [] };
+      jest.spyOn(server, "httpAdapter").mockResolvedValueOnce({ status: 200, headers: {}, data });
+      return app.dispatch(fetchTrips());
+    };
+
+    test("keeps them while they are checked against the history", async () => {
+      failPages();
+      await closeTrip();
+      await refreshTrips();
+      expect(app.getLines()).toEqual(["A (pending)", "B (pending)"]);
+    });
+
+    test("keeps them readable after they have failed", async () => {
+      await app.dispatch(liveTripSelected({ tripId: SECOND_TRIP_ID }));
+      await advanceTime(60_000);
+      await refreshTrips();
+      expect(app.getLines()).toEqual(["A (failed)", "B (failed)"]);
+      expect(app.select(selectTripPhase)).toBe(TripPhase.REMOVED);
+    });
   });
 
   test("removal fails them; after a rejoin, a stored one is sent and the other can be retried", async () => {

@@ -3,6 +3,7 @@ import { CloseCode } from "@common/protocol";
 import { StorageKey, StoragePrefix } from "@utils/storageKeyNames";
 import { restoreStoredState, resyncRequested, tripDiscarded } from "../lifecycleActions";
 import { persistRecords, persistValue } from "../persistence";
+import { selectPendingMessages } from "../selectors/chatSelectors";
 import { selectMember, selectMemberName } from "../selectors/memberSelectors";
 import {
   selectLiveTripId,
@@ -14,6 +15,7 @@ import { getServerTime, socketStatusChanged } from "../slices/connectionSlice";
 import { selectUserId } from "../slices/sessionSlice";
 import { displayToast } from "../slices/toastSlice";
 import { membershipRevoked, TripAccess, tripClosed } from "../slices/tripsSlice";
+import { failMessages } from "../thunks/chatOutboxThunks";
 import { signIn } from "../thunks/sessionThunks";
 import { fetchTrip, fetchTrips } from "../thunks/tripThunks";
 
@@ -29,7 +31,12 @@ const registerTripListeners = (context) => {
 
   const endOwnMembership = (tripId, hasLeft) => {
     const isLeaving = selectTripRecord(getState(), tripId)?.access === TripAccess.LEAVING;
-    dispatch(hasLeft || isLeaving ? tripDiscarded({ tripId }) : membershipRevoked({ tripId }));
+    if (hasLeft || isLeaving) {
+      dispatch(failMessages(selectPendingMessages(getState(), tripId)));
+      dispatch(tripDiscarded({ tripId }));
+    } else {
+      dispatch(membershipRevoked({ tripId }));
+    }
   };
 
   onAction(isAnyOf(restoreStoredState.fulfilled, signIn.fulfilled, resyncRequested), () =>

@@ -1,9 +1,30 @@
 import { createAsyncThunk } from "@reduxjs/toolkit";
 import { tripDiscarded } from "../lifecycleActions";
+import { selectHasPendingMessages, selectUnsentMessageCount } from "../selectors/chatSelectors";
 import { selectTripRecordsById } from "../selectors/tripSelectors";
 import { selectUserId, userUpdated } from "../slices/sessionSlice";
-import { TripAccess, tripEntered, tripListLoaded, tripLoaded } from "../slices/tripsSlice";
+import {
+  membershipRevoked,
+  TripAccess,
+  tripEntered,
+  tripListLoaded,
+  tripLoaded,
+} from "../slices/tripsSlice";
 import { getOrCreateDeviceKey, SESSION_REQUIRED, startSession } from "./sessionThunks";
+
+/**
+ * Discards a cached trip that the server no longer lists, unless that would drop messages unseen.
+ * An active trip with unsent messages stays on Home, as one from which the user was removed.
+ */
+const handleUnlistedTrip =
+  ({ id: tripId, status }) =>
+  (dispatch, getState) => {
+    if (status === "active" && selectUnsentMessageCount(getState(), tripId) > 0) {
+      dispatch(membershipRevoked({ tripId }));
+    } else if (!selectHasPendingMessages(getState(), tripId)) {
+      dispatch(tripDiscarded({ tripId }));
+    }
+  };
 
 export const fetchTrips = createAsyncThunk(
   "trips/fetchTrips",
@@ -20,10 +41,10 @@ export const fetchTrips = createAsyncThunk(
 
     const listedTrips = [...activeTrips, ...closedTrips];
     dispatch(tripListLoaded(listedTrips.filter(({ id }) => isResponseCurrent(id))));
-    for (const [tripId, { access }] of Object.entries(recordsById)) {
+    for (const [tripId, { trip, access }] of Object.entries(recordsById)) {
       const isListed = listedTrips.some(({ id }) => id === tripId);
       if (!isListed && access === TripAccess.MEMBER && isResponseCurrent(tripId)) {
-        dispatch(tripDiscarded({ tripId }));
+        dispatch(handleUnlistedTrip(trip));
       }
     }
   },
