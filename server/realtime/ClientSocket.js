@@ -62,8 +62,7 @@ export class ClientSocket extends WebSocket {
       this.terminate();
       return;
     }
-    // After a recent frame, the next check's ping still leaves a whole interval for the pong.
-    if (remainingMs <= 2 * pingIntervalMs) this.ping();
+    this.ping();
     // ws answers the client's pings itself, so those bytes are counted only here.
     this.enforceBufferLimit();
     this.#heartbeatTimeout = setTimeout(

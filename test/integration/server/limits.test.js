@@ -155,7 +155,7 @@ describe("real-time deadlines, on fake timers", () => {
     },
   );
 
-  test("a socket that has just sent a frame gets no ping", async () => {
+  test("a socket gets a ping every 25 s, even while it sends frames", async () => {
     const { ria } = await startCrew();
     const handlePing = jest.fn();
     ria.socket.webSocket.on("ping", handlePing);
@@ -163,7 +163,7 @@ describe("real-time deadlines, on fake timers", () => {
       jest.advanceTimersByTime(9000);
       await ria.socket.drainEvents();
     }
-    expect(handlePing).not.toHaveBeenCalled();
+    expect(handlePing).toHaveBeenCalledTimes(4);
   });
 
   test("a rate-limited message is accepted after retryAfterMs", async () => {

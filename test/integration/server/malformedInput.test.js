@@ -10,6 +10,7 @@ import {
   DESTINATION,
   MINUTE_MS,
   POSITION,
+  requestJoin,
   startCrew,
   takeFloor,
 } from "./support/crew.js";
@@ -186,6 +187,11 @@ test("an arbitrary body or path succeeds or gets a client error in the protocol'
     { ...RUN_OPTIONS, numRuns: 500 },
   );
   await expectCrewUnaffected();
+});
+
+test("a JSON body with another media type gets an error that names Content-Type", async () => {
+  const client = new ProtocolClient(crew.server.url, { headers: { "content-type": "text/plain" } });
+  await expectError(requestJoin(client, crew.trip.code), 400, "invalid_request", "Content-Type");
 });
 
 test("a WebSocket protocol violation closes that socket only", async () => {
