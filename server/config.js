@@ -24,6 +24,7 @@ const DEFAULT_LIMITS = Object.freeze({
   maxTransmissionMs: MAX_TRANSMISSION_MS,
   fixBroadcastIntervalMs: 1000,
   fixWriteIntervalMs: 4000,
+  purgeIntervalMs: 1000,
 });
 
 /** A setting that prevents start-up. The message names the environment variable. */

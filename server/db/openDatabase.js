@@ -8,7 +8,6 @@ import { Throttle } from "../Throttle.js";
 
 /** Waiting for another process's lock blocks the event loop, so the wait is short. */
 const BUSY_TIMEOUT_MS = 20;
-const PURGE_INTERVAL_MS = 1000;
 
 const connect = ({ databasePath, migrationsDirectory }) => {
   try {
@@ -50,7 +49,7 @@ export const openDatabase = ({ config, logger }) => {
     }
   };
 
-  const purgeThrottle = new Throttle(PURGE_INTERVAL_MS, () => {
+  const purgeThrottle = new Throttle(config.limits.purgeIntervalMs, () => {
     try {
       const [{ busy }] = client.pragma("wal_checkpoint(TRUNCATE)");
       if (busy) purgeThrottle.request();

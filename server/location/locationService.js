@@ -6,7 +6,7 @@ const STATUS_SLICE = { maxCost: 64, getCost: countMembers };
 const WRITE_SLICE = { maxCost: 400, getCost: countMembers };
 /**
  * A fix waits for others to share its `loc.update`, for this share of the time since the member's
- * previous fix and at most for one broadcast interval. A first fix does not wait.
+ * previous fix and at most for one broadcast interval. A first fix adds no delay.
  */
 const COALESCING_DELAY_SHARE = 0.2;
 

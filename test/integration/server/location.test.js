@@ -57,14 +57,38 @@ test("an invalid fix gets an error that names the field", async () => {
   expect(await fetchFixes(crew)).toEqual([]);
 });
 
-test("a burst of fixes is coalesced into the newest", async () => {
-  const { owner, ria } = await startCrew({ limits: { fixBroadcastIntervalMs: 200 } });
-  for (let lat = 1; lat <= 20; lat += 1) ria.socket.sendFix({ lat, lon: 0 });
-  await owner.socket.waitForEvent("loc.update", ({ fixes }) => fixes[0][1] === 20);
-  const latitudes = owner.socket
-    .listEvents("loc.update")
-    .map(({ fixes }) => fixes.map((fix) => fix[1]));
-  expect(latitudes).toEqual([[1], [20]]);
+describe("loc.update, on fake timers", () => {
+  beforeEach(() => jest.useFakeTimers({ doNotFake: ["nextTick", "setImmediate"] }));
+  afterEach(() => jest.useRealTimers());
+
+  /** Advances the timers, and resolves to the latitudes in each `loc.update` since the last call. */
+  const drainLatitudes = async (socket, durationMs) => {
+    jest.advanceTimersByTime(durationMs);
+    return (await socket.drainEvents()).map(({ fixes }) => fixes.map(([, lat]) => lat));
+  };
+
+  test("is sent at most once per second, with the newest fix of each sender", async () => {
+    const { owner, ria, sam } = await startCrew();
+    for (let lat = 1; lat <= 20; lat += 1) await submitFix(ria.socket, { lat, lon: 0 });
+    await submitFix(sam.socket, { lat: 50, lon: 0 });
+    expect(await drainLatitudes(owner.socket, 0)).toEqual([[1]]);
+    expect(await drainLatitudes(owner.socket, 999)).toEqual([]);
+    expect(await drainLatitudes(owner.socket, 1)).toEqual([[20, 50]]);
+    expect(await drainLatitudes(owner.socket, 5000)).toEqual([]);
+  });
+
+  test("waits a fifth of the time since the sender's previous fix, and at most 1 s", async () => {
+    const { owner, ria } = await startCrew();
+    await submitFix(ria.socket, { lat: 1, lon: 0 });
+    expect(await drainLatitudes(owner.socket, 2000)).toEqual([[1]]);
+    await submitFix(ria.socket, { lat: 2, lon: 0 });
+    expect(await drainLatitudes(owner.socket, 399)).toEqual([]);
+    expect(await drainLatitudes(owner.socket, 1)).toEqual([[2]]);
+
+    jest.advanceTimersByTime(15_000);
+    await submitFix(ria.socket, { lat: 3, lon: 0 });
+    expect(await drainLatitudes(owner.socket, 1000)).toEqual([[3]]);
+  });
 });
 
 test("loc.off deletes the fix with its pending broadcast and write, until the next fix", async () => {

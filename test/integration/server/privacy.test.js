@@ -19,6 +19,8 @@ const encodeReal = (value) => Buffer.from(new Float64Array([value]).buffer).reve
 const waitForPurge = (server, bytes) => waitUntil(() => !readDatabaseFiles(server).includes(bytes));
 
 describe("the database files", () => {
+  const limits = { purgeIntervalMs: 20 };
+
   test("hold no device key, token or voice", async () => {
     const { server, owner, ria } = await startCrew();
     const chunk = createChunk(7);
@@ -47,7 +49,7 @@ describe("the database files", () => {
     const latitudeBytes = encodeReal(POSITION.lat);
     await Promise.all(
       deletions.map(async (deleteFix) => {
-        const crew = await startCrew();
+        const crew = await startCrew({ limits });
         await submitFix(crew.ria.socket);
         await crew.server.instance.runJobs();
         expect(readDatabaseFiles(crew.server).includes(latitudeBytes)).toBe(true);
@@ -58,7 +60,7 @@ describe("the database files", () => {
   });
 
   test("lose a deleted account's messages, name and id, among the crew's messages", async () => {
-    const { server, ria, sam } = await startCrew();
+    const { server, ria, sam } = await startCrew({ limits });
     await ria.call("PATCH", "/account", { displayName: "Private name" });
     for (let index = 1; index <= 120; index += 1) {
       await Promise.all([

@@ -62,16 +62,14 @@ test("POST /dev/clock advances the clock and runs the jobs", async () => {
   expect(await owner.socket.closed).toBe(4410);
 });
 
-test("a busy port stops start-up with one line that names the setting", async () => {
-  const { port } = new URL((await startServer()).url);
-  await expect(startProduction({ PORT: port })).rejects.toThrow(
-    new RegExp(`code 1: Roamcall cannot start: PORT ${port} is already in use.*\n$`),
-  );
-});
-
-test("a database path that cannot be opened is named", async () => {
-  const { databasePath } = (await startServer()).config;
-  await expect(startProduction({ DATABASE_PATH: `${databasePath}/nested.sqlite` })).rejects.toThrow(
-    "code 1: Roamcall cannot start: DATABASE_PATH",
-  );
+test("a busy port or an unusable database path stops start-up with one line that names it", async () => {
+  const { port, databasePath } = (await startServer()).config;
+  const expectStartupError = (environment, message) =>
+    expect(startProduction(environment)).rejects.toThrow(
+      new RegExp(`code 1: Roamcall cannot start: ${message}.*\n$`),
+    );
+  await Promise.all([
+    expectStartupError({ PORT: String(port) }, `PORT ${port} is already in use`),
+    expectStartupError({ DATABASE_PATH: `${databasePath}/nested.sqlite` }, "DATABASE_PATH"),
+  ]);
 });

@@ -1,13 +1,22 @@
 import { randomUUID } from "node:crypto";
 import { ProtocolClient } from "../../support/ProtocolClient.js";
 import { ProtocolSocket } from "../../support/ProtocolSocket.js";
-import { createChunk, DAY_MS, POSITION, startCrew } from "./support/crew.js";
-import { selectRows } from "./support/database.js";
+import { startTestServer } from "../../support/startTestServer.js";
+import { createChunk, createCrew, DAY_MS, MINUTE_MS, POSITION } from "./support/crew.js";
+import { getConnection } from "./support/database.js";
+
+let server;
+
+beforeAll(async () => {
+  server = await startTestServer({ limits: { newUserRate: { count: 1e6, windowMs: MINUTE_MS } } });
+});
+
+afterAll(() => server.close());
 
 /** Each function resolves to a ProtocolClient with that role in the crew's trip. */
 const ROLES = {
-  anonymous: async ({ server }) => new ProtocolClient(server.url),
-  "non-member": async ({ server }) => {
+  anonymous: async () => new ProtocolClient(server.url),
+  "non-member": async () => {
     const otherOwner = new ProtocolClient(server.url);
     await otherOwner.createTrip();
     return otherOwner;
@@ -22,7 +31,7 @@ const ROLES = {
 const TRIP_STATES = {
   active: () => {},
   closed: ({ owner, tripPath }) => owner.call("POST", `${tripPath}/close`),
-  expired: ({ server }) => server.clock.advance(DAY_MS),
+  expired: () => server.clock.advance(DAY_MS),
 };
 
 // The route, then the status for each of ROLES on an active trip and on a closed or expired one.
@@ -62,10 +71,19 @@ const CASES = Object.keys(TRIP_STATES).flatMap((tripState) =>
   Object.keys(ROLES).map((role, roleIndex) => ({ tripState, role, roleIndex })),
 );
 
+const countRowsOfTrip = (tableName, trip) =>
+  getConnection(server)
+    .prepare(
+      `select count(*) from ${tableName}
+       where membership_id in (select id from memberships where trip_id = ?)`,
+    )
+    .pluck()
+    .get(trip.id);
+
 describe.each(CASES)("role $role, trip $tripState", ({ tripState, role, roleIndex }) => {
   const isActive = tripState === "active";
   const startScenario = async () => {
-    const crew = await startCrew();
+    const crew = await createCrew(server);
     const client = await ROLES[role](crew);
     await crew.sam.socket.drainEvents();
     await TRIP_STATES[tripState](crew);
@@ -99,7 +117,7 @@ describe.each(CASES)("role $role, trip $tripState", ({ tripState, role, roleInde
 
   test("events, then membership routes", async () => {
     const scenario = await startScenario();
-    const { server, client, trip, sam } = scenario;
+    const { client, trip, sam } = scenario;
     const socket = client.openSocket(trip.id);
     socket.webSocket.on("open", () => {
       socket.sendFix(POSITION);
@@ -116,7 +134,7 @@ describe.each(CASES)("role $role, trip $tripState", ({ tripState, role, roleInde
       expect(await socket.closed).toBe(expectedCloseCode);
       expect(socket.events).toEqual([]);
       for (const tableName of ["messages", "locations", "transmissions"]) {
-        expect(selectRows(server, tableName)).toHaveLength(0);
+        expect(countRowsOfTrip(tableName, trip)).toBe(0);
       }
       if (isActive) expect(await sam.socket.drainEvents()).toEqual([]);
     } else {
@@ -130,7 +148,7 @@ describe.each(CASES)("role $role, trip $tripState", ({ tripState, role, roleInde
 });
 
 test("the handshake takes the token from a subprotocol or a header, never from the URL", async () => {
-  const { server, trip, tripPath, ria } = await startCrew();
+  const { trip, tripPath, ria } = await createCrew(server);
   expect(ria.socket.webSocket.protocol).toBe("roamcall.v1");
   const url = `${server.url}/ws?tripId=${trip.id}`;
   const headers = { authorization: `Bearer ${ria.token}` };
