@@ -1,7 +1,8 @@
 import { useCallback, useEffect, useState } from "react";
-import { useDispatch, useSelector } from "react-redux";
+import { useDispatch, useSelector, useStore } from "react-redux";
 import {
   selectHistory,
+  selectMaxReadableSeq,
   selectUnreadAfterSeq,
   selectUnreadCount,
 } from "@redux/selectors/chatSelectors";
@@ -17,6 +18,7 @@ const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 80, minimumViewTime: 3
  */
 const useReadPosition = ({ tripId, isAtEnd }) => {
   const dispatch = useDispatch();
+  const store = useStore();
   const isAppActive = useIsAppActive();
   const latestSeq = useSelector((state) => selectHistory(state, tripId)?.latestSeq);
   const unreadAfterSeq = useSelector((state) => selectUnreadAfterSeq(state, tripId));
@@ -38,10 +40,16 @@ const useReadPosition = ({ tripId, isAtEnd }) => {
     if (isAppActive && hasUnreadMessages) dispatch(messagesRead({ tripId, seq: readSeq }));
   }, [dispatch, hasUnreadMessages, isAppActive, readSeq, tripId]);
 
-  const handleViewableItemsChange = useCallback(({ viewableItems }) => {
-    const viewedSeqs = viewableItems.map(({ item }) => item?.seq ?? 0);
-    setLastViewedSeq((seq) => Math.max(seq, ...viewedSeqs));
-  }, []);
+  const handleViewableItemsChange = useCallback(
+    ({ viewableItems }) => {
+      const maxReadableSeq = selectMaxReadableSeq(store.getState(), tripId);
+      const viewedSeqs = viewableItems
+        .map(({ item }) => item?.seq)
+        .filter((seq) => seq <= maxReadableSeq);
+      setLastViewedSeq((seq) => Math.max(seq, ...viewedSeqs));
+    },
+    [store, tripId],
+  );
 
   return {
     dividerSeq,

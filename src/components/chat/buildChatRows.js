@@ -22,7 +22,8 @@ const getOwnRowType = (deliveryState) =>
 /**
  * Returns the list's rows: the history in server order, then `unsentMessages`. Separators and names
  * are rows of their own, so that an older page only adds rows and never resizes a visible one. The
- * unread divider precedes the first incoming message above `unreadAfterSeq`, which may be null.
+ * unread divider precedes the first incoming message above `unreadAfterSeq`, which may be null, that
+ * was sent since the user joined.
  */
 const buildChatRows = ({
   history,
@@ -34,6 +35,7 @@ const buildChatRows = ({
 }) => {
   const sentMessages = (history?.messages ?? []).filter(({ userId }) => membersById[userId]);
   const rows = history?.hasOlderMessages === false ? [{ type: RowType.START, key: "start" }] : [];
+  const joinedAt = membersById[ownUserId]?.joinedAt;
   let gapAfterSeq = history && hasMissedMessages(history) ? history.lastContiguousSeq : Infinity;
   let dividerAfterSeq = unreadAfterSeq ?? Infinity;
   let latestDayStart = -Infinity;
@@ -57,7 +59,7 @@ const buildChatRows = ({
       if (!isPredecessorUnknown) rows.push({ type: RowType.DAY, key: `day:${dayStart}`, dayStart });
       latestDayStart = dayStart;
     }
-    if (!isOwn && seq > dividerAfterSeq) {
+    if (!isOwn && seq > dividerAfterSeq && time >= joinedAt) {
       rows.push({ type: RowType.UNREAD, key: "unread" });
       dividerAfterSeq = Infinity;
     }

@@ -24,7 +24,7 @@ const buildRows = (messages, { hasMore = false, ...options } = {}) =>
   buildChatRows({
     history: applyLatestPage(undefined, { messages, hasMore }),
     unsentMessages: [],
-    membersById: { jo: { color: "#0F766E" }, ria: { color: "#C2410C" } },
+    membersById: { jo: { color: "#0F766E" }, ria: { color: "#C2410C", joinedAt: NOON } },
     namesById: { jo: "Jo", ria: "Ria" },
     ownUserId: "ria",
     unreadAfterSeq: null,
@@ -78,6 +78,13 @@ test("the unread divider precedes the first incoming message above unreadAfterSe
   );
   expect(describeRows(buildRows(messages, { unreadAfterSeq: 1 }))).toBe(
     "start day Jo (M1) (M2) unread Jo (M3 M4)",
+  );
+});
+
+test("the unread divider follows the messages from before the user joined", () => {
+  const messages = [createMessage(1, "jo", NOON - 1), createMessage(2, "jo")];
+  expect(describeRows(buildRows(messages, { unreadAfterSeq: 0 }))).toBe(
+    "start day Jo (M1) unread Jo (M2)",
   );
 });
 

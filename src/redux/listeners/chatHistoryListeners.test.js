@@ -1,5 +1,6 @@
 import { CloseCode, ServerEvent } from "@common/protocol";
 import { MAX_BACKOFF_MS } from "@realtime/backoff";
+import { CACHED_MESSAGE_COUNT } from "@realtime/chatHistory";
 import { StoragePrefix } from "@utils/storageKeyNames";
 import FakeChatServer, {
   OTHER_USER_ID,
@@ -10,6 +11,7 @@ import launchChatStore, { advanceTime } from "../../../test/support/launchChatSt
 import { deadlineCheckRequested } from "../lifecycleActions";
 import {
   selectHistory,
+  selectMaxReadableSeq,
   selectUnreadAfterSeq,
   selectUnreadCount,
   selectUnsentMessages,
@@ -89,13 +91,29 @@ describe("catch-up", () => {
     const interceptor = failPages();
     await app.setOnline(true);
     expect(app.select(selectUnreadAfterSeq)).toBe(3);
+    expect(app.select(selectMaxReadableSeq)).toBe(3);
 
     interceptor.mockRestore();
     await advanceTime(MAX_BACKOFF_MS);
     expect(app.getLines()).toEqual(getServerTexts());
     expect(app.select(selectUnreadAfterSeq)).toBe(3);
     expect(app.select(selectUnreadCount)).toBe(70);
+    expect(app.select(selectMaxReadableSeq)).toBe(73);
   });
+
+  test.each([0, 3])(
+    "read position %i stays before unread messages that are older than the cache",
+    async (seq) => {
+      receiveMessages(CACHED_MESSAGE_COUNT + 20);
+      await app.dispatch(messagesRead({ tripId: TRIP_ID, seq }));
+      app = await app.relaunch();
+      expect(app.select(selectUnreadAfterSeq)).toBe(seq);
+      expect(app.select(selectMaxReadableSeq)).toBe(seq);
+
+      await app.dispatch(fetchOlderMessages({ tripId: TRIP_ID }));
+      expect(app.select(selectMaxReadableSeq)).toBe(CACHED_MESSAGE_COUNT + 20);
+    },
+  );
 
   test("a snapshot that covers the missed messages needs no request", async () => {
     receiveMessages(60);
@@ -117,7 +135,7 @@ describe("catch-up", () => {
     await app.sendMessages("Own");
     expect(app.getLines()).toEqual(getServerTexts().slice(-52));
     expect(app.select(selectUnreadCount)).toBe(1);
-    expect(app.select(selectUnreadAfterSeq)).toBe(120);
+    expect(app.select(selectMaxReadableSeq)).toBe(122);
   });
 });
 

@@ -44,13 +44,15 @@ export const selectHasMessages = (state, tripId) => {
 };
 
 const selectLastReadSeq = (state, tripId) => selectLastReadSeqsByTripId(state)[tripId] ?? 0;
+const selectJoinedAt = (state, tripId) =>
+  selectMember(state, tripId, selectUserId(state))?.joinedAt;
 
 /** The other members' messages above the read position that were sent since the user joined. */
 export const selectUnreadMessages = createSelector(
   [
     (state, tripId) => selectHistory(state, tripId)?.messages,
     selectLastReadSeq,
-    (state, tripId) => selectMember(state, tripId, selectUserId(state))?.joinedAt,
+    selectJoinedAt,
     selectUserId,
   ],
   (messages = [], lastReadSeq, joinedAt, ownUserId) =>
@@ -62,12 +64,20 @@ export const selectUnreadMessages = createSelector(
 export const selectUnreadCount = (state, tripId) => selectUnreadMessages(state, tripId).length;
 
 /** The `seq` that the unread messages follow, including any not loaded yet, or null with none. */
-export const selectUnreadAfterSeq = (state, tripId) => {
-  const [firstUnreadMessage] = selectUnreadMessages(state, tripId);
-  if (!firstUnreadMessage) return null;
-  // With no read position, messages from before the user joined precede the unread ones.
-  return (
-    selectLastReadSeq(state, tripId) ||
-    Math.min(firstUnreadMessage.seq - 1, selectHistory(state, tripId).lastContiguousSeq)
-  );
+export const selectUnreadAfterSeq = (state, tripId) =>
+  selectUnreadCount(state, tripId) > 0 ? selectLastReadSeq(state, tripId) : null;
+
+/** The highest read position that skips no unread message that has yet to be loaded. */
+export const selectMaxReadableSeq = (state, tripId) => {
+  const {
+    messages = [],
+    hasOlderMessages,
+    lastContiguousSeq = 0,
+  } = selectHistory(state, tripId) ?? {};
+  const lastReadSeq = selectLastReadSeq(state, tripId);
+  const hasOlderUnreadMessages =
+    hasOlderMessages &&
+    messages[0]?.seq > lastReadSeq + 1 &&
+    messages[0].sentAt >= selectJoinedAt(state, tripId);
+  return hasOlderUnreadMessages ? lastReadSeq : lastContiguousSeq;
 };

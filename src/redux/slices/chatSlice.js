@@ -56,9 +56,9 @@ const removeDeletedAuthors = (history, members) => {
 const storeLatestPage = (state, { tripId, members, messages, hasMore }) => {
   const history = applyLatestPage(getHistory(state, tripId), { messages, hasMore });
   state.historiesByTripId[tripId] = freeze(removeDeletedAuthors(history, members));
-  if (state.lastReadSeqsByTripId[tripId] > history.latestSeq) {
-    state.lastReadSeqsByTripId[tripId] = history.latestSeq;
-  }
+  // Messages before a device's first page count as read.
+  const lastReadSeq = state.lastReadSeqsByTripId[tripId] ?? history.tailAfterSeq;
+  state.lastReadSeqsByTripId[tripId] = Math.min(lastReadSeq, history.latestSeq);
   removeDeliveredEntries(state, messages);
 };
 
