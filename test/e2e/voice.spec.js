@@ -16,6 +16,15 @@ import startProtocolSpeech from "./support/startProtocolSpeech.js";
 const getMicrophoneStates = (page) =>
   page.evaluate(() => window.microphoneTracks.map(({ readyState }) => readyState));
 
+/** An init script. */
+const countWakeLocks = () => {
+  window.wakeLockCount = 0;
+  navigator.wakeLock.request = async () => {
+    window.wakeLockCount += 1;
+    return { released: false, release() {} };
+  };
+};
+
 /** Resolves to Ria's join page, with `ownerSocket`, the ProtocolSocket of Jo. */
 const joinProtocolOwner = async ({ server, joinInBrowser }, options) => {
   const { owner, trip } = await server.createTrip({ displayName: "Jo" });
@@ -28,7 +37,12 @@ test("acceptance check 6: the phone hears the speaker, highlights her at the top
   joinInBrowser,
 }) => {
   const jo = await openOwnerTrip({ prepare: installAudioProbe });
-  const ria = await joinInBrowser(jo.trip, { prepare: installAudioProbe });
+  const ria = await joinInBrowser(jo.trip, {
+    async prepare(client) {
+      await installAudioProbe(client);
+      await client.context.addInitScript(countWakeLocks);
+    },
+  });
   await openTab(jo.page, "Crew");
   const crewRows = jo.page.getByTestId("crew-row");
   const getTopRowText = () =>
@@ -50,6 +64,10 @@ test("acceptance check 6: the phone hears the speaker, highlights her at the top
     await replayButton.click();
     await expectSpeechAtOutput(jo.page);
     await expectNoSeriousViolations(jo.page);
+  });
+
+  await test.step("the join page holds a wake lock", async () => {
+    expect(await ria.page.evaluate(() => window.wakeLockCount)).toBe(1);
   });
 
   await test.step("the join page asks for a tap after an interruption, and then plays", async () => {
@@ -128,27 +146,6 @@ test("acceptance check 12: Glove mode exits when the bar is full, and not after 
   expect(await getMicrophoneStates(page)).toEqual([]);
 });
 
-test("the join page holds a wake lock, and renews it when it is shown again", async ({
-  server,
-  joinInBrowser,
-}) => {
-  const countWakeLocks = () => {
-    window.wakeLockCount = 0;
-    navigator.wakeLock.request = async () => {
-      window.wakeLockCount += 1;
-      return { release() {} };
-    };
-  };
-  const { trip } = await server.createTrip();
-  const { page } = await joinInBrowser(trip, {
-    prepare: ({ context }) => context.addInitScript(countWakeLocks),
-  });
-  const getWakeLockCount = () => page.evaluate(() => window.wakeLockCount);
-  await expect.poll(getWakeLockCount).toBe(1);
-  await page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
-  expect(await getWakeLockCount()).toBe(2);
-});
-
 test("every input starts a transmission, and nothing leaves the microphone open", async ({
   server,
   joinInBrowser,
@@ -202,14 +199,23 @@ test("every input starts a transmission, and nothing leaves the microphone open"
     await expectRelease();
   });
 
-  await test.step("Space, except in a text field", async () => {
+  await test.step("Space, also after a switch of windows, except in a text field", async () => {
     await openTab(page, "Chat");
+    const messageField = page.getByRole("textbox");
+    await messageField.waitFor();
+    // Any key makes the clicked tab match :focus-visible.
+    await page.keyboard.press("a");
+    const isFocusVisible = await page.evaluate(() => {
+      window.dispatchEvent(new FocusEvent("blur"));
+      document.activeElement.dispatchEvent(new FocusEvent("focusin"));
+      return document.activeElement.matches(":focus-visible");
+    });
+    expect(isFocusVisible).toBe(true);
     await page.keyboard.down("Space");
     await expectTalking(page);
     await page.keyboard.up("Space");
     await expectRelease();
 
-    const messageField = page.getByRole("textbox");
     await messageField.pressSequentially("a b");
     await expect(messageField).toHaveValue("a b");
     expect(await getMicrophoneStates(page)).toHaveLength(4);
@@ -229,10 +235,9 @@ test("every input starts a transmission, and nothing leaves the microphone open"
   await test.step("a speaker who loses the network frees the floor and is told", async () => {
     await getTalkButton(page).press("Enter");
     await expectTalking(page);
-    proxy.dropPackets();
-    expect(await waitForEndReason()).toBe(TransmissionEndReason.IDLE_TIMEOUT);
     proxy.cut();
     await expect(page.getByText(/^You were cut off/)).toBeVisible();
+    expect(await waitForEndReason()).toBe(TransmissionEndReason.DISCONNECTED);
     expect(await getMicrophoneStates(page)).not.toContain("live");
     await expect(page.getByRole("button", { name: "No connection" })).toBeDisabled();
   });

@@ -1,22 +1,18 @@
+import { applySessionType, claimCaptureSession } from "./voice/audioSession";
 import captureWorkletUrl from "./voice/captureWorklet.js?url&no-inline";
+import monitorClock from "./voice/monitorClock";
 import openPlayback from "./voice/openPlayback";
 import startCapture from "./voice/startCapture";
 
-/** A context that is allowed to start is still "suspended" while its output device opens. */
-const START_TIMEOUT_MS = 1000;
 const USER_ACTIVATION_EVENT_TYPES = ["click", "keydown"];
 
 let context = null;
 let workletPromise = null;
-
-/** In Safari, "playback" ignores the mute switch and "play-and-record" permits the microphone. */
-const setSessionType = (type) => {
-  if (navigator.audioSession) navigator.audioSession.type = type;
-};
+let isClockStalled = false;
 
 const getContext = () => {
   if (!context) {
-    setSessionType("playback");
+    applySessionType();
     // The device's smallest buffer saves about 25 ms in Chromium, and this graph is cheap to render.
     context = new AudioContext({ latencyHint: 0 });
   }
@@ -38,38 +34,45 @@ const audio = {
   activate(onSuspendedChange) {
     const abortController = new AbortController();
     const { signal } = abortController;
-    const reportState = () => onSuspendedChange(context.state !== "running");
-    const timerId = setTimeout(reportState, START_TIMEOUT_MS);
+    const reportState = () => onSuspendedChange(isClockStalled || context.state !== "running");
+    const handleClockCheck = (isStalled) => {
+      const isNewStall = isStalled && !isClockStalled;
+      isClockStalled = isStalled;
+      reportState();
+      if (isNewStall) audio.resume();
+    };
     getContext().addEventListener("statechange", reportState, { signal });
+    monitorClock(context, handleClockCheck, signal);
     for (const eventType of USER_ACTIVATION_EVENT_TYPES) {
       addEventListener(eventType, audio.resume, { capture: true, signal });
     }
     audio.resume();
     loadWorklet();
     return () => {
-      clearTimeout(timerId);
+      isClockStalled = false;
       abortController.abort();
       context.suspend();
     };
   },
 
   resume() {
+    const resumeContext = () => getContext().resume();
+    // `resume` has no effect on a stalled context without a preceding `suspend`.
+    const resumePromise = isClockStalled ? context.suspend().then(resumeContext) : resumeContext();
     // After a refusal the context stays suspended, which `activate` reports.
-    getContext()
-      .resume()
-      .catch(() => {});
+    resumePromise.catch(() => {});
   },
 
   /** A browser has no background audio to sustain. */
   setStandby() {},
 
   startCapture(callbacks) {
-    setSessionType("play-and-record");
+    const releaseSession = claimCaptureSession();
     const capture = startCapture(getContext(), loadWorklet(), callbacks);
     return {
       stop() {
         const stopPromise = capture.stop();
-        setSessionType("playback");
+        releaseSession();
         return stopPromise;
       },
     };

@@ -1,4 +1,5 @@
 import createEmitter from "@utils/createEmitter";
+import { claimCaptureSession } from "./voice/audioSession";
 
 const DESCRIPTOR_NAMES = { location: "geolocation", microphone: "microphone" };
 /** The timeout starts when the user has answered the prompt. The position itself is not used. */
@@ -34,12 +35,15 @@ const promptFunctions = {
       );
     }),
   async microphone() {
+    const releaseSession = claimCaptureSession();
     try {
       const stream = await navigator.mediaDevices.getUserMedia({ audio: true });
       stream.getTracks().forEach((track) => track.stop());
       return true;
     } catch (error) {
       return error.name !== "NotAllowedError";
+    } finally {
+      releaseSession();
     }
   },
 };

@@ -6,6 +6,8 @@ const subscribers = [];
 let heldSubscriber = null;
 /** Space keeps its usual function on a control that was focused with the keyboard. */
 let keyboardFocusedElement = null;
+/** Receives `focusin` again when the window is reactivated, and can then match `:focus-visible`. */
+let elementAtWindowBlur = null;
 
 const isTalkTarget = (target) =>
   target.matches(TALK_BUTTON) ||
@@ -23,7 +25,10 @@ const releaseKey = () => {
 
 const HANDLERS_BY_EVENT_TYPE = {
   focusin({ target }) {
-    keyboardFocusedElement = target.matches(":focus-visible") ? target : null;
+    if (target !== elementAtWindowBlur) {
+      keyboardFocusedElement = target.matches(":focus-visible") ? target : null;
+    }
+    elementAtWindowBlur = null;
   },
   keydown(event) {
     // macOS delivers no keyup for a key that is released while Command is down.
@@ -41,7 +46,9 @@ const HANDLERS_BY_EVENT_TYPE = {
     releaseKey();
   },
   blur({ target }) {
-    if (target === window) releaseKey();
+    if (target !== window) return;
+    elementAtWindowBlur = document.activeElement;
+    releaseKey();
   },
 };
 

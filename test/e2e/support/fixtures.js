@@ -6,6 +6,8 @@ import startPageServer from "./startPageServer.js";
 
 const PHONE_PATH = "/dev/phone.html";
 const DEFAULT_TRIP = { name: "Coast weekend", displayName: "Jo" };
+/** On a loaded machine, a page can take longer than the default timeout to send its first chunk. */
+const DEFAULT_LIMITS = { floorIdleTimeoutMs: 60_000 };
 
 const waitForTripScreen = ({ page }) => page.getByRole("tab", { name: /^Crew/ }).waitFor();
 
@@ -25,7 +27,8 @@ export const test = base.extend({
   serverLimits: [{}, { option: true }],
 
   server: async ({ serverEnvironment, serverLimits }, use) => {
-    const server = await startPageServer({ environment: serverEnvironment, limits: serverLimits });
+    const limits = { ...DEFAULT_LIMITS, ...serverLimits };
+    const server = await startPageServer({ environment: serverEnvironment, limits });
     await use(server);
     await server.close();
   },
