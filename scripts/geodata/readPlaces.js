@@ -9,7 +9,21 @@ const AIRPORT_SCORES = { large: 4.5, scheduled: 3.3, other: 2.5 };
 const GENERIC_AIRPORT_WORDS = /\b(airport|international|regional|municipal)\b/gi;
 /** GeoNames writes its automatic transliterations, such as "mu ni hei", in lowercase. */
 const TRANSLITERATION_PATTERN = /^[a-z' -]+$/;
-const COUNTRY_ALIASES = { US: "USA America", GB: "UK Great Britain", AE: "UAE", NL: "Holland" };
+/** Common English names that differ from those of `Intl.DisplayNames`. */
+const COUNTRY_ALIASES = {
+  AE: "UAE",
+  BA: "Bosnia and Herzegovina",
+  CI: "Ivory Coast",
+  CZ: "Czech Republic",
+  GB: "UK Great Britain",
+  MM: "Burma",
+  NL: "Holland",
+  TR: "Turkey",
+  TT: "Trinidad and Tobago",
+  US: "USA United States of America",
+};
+/** With the keywords "Nova Scotian airports", a town there would match "sydney airport". */
+const REGION_KEYWORD_NOISE_PATTERN = /\bairports?( in| of)?\b/gi;
 
 const getCountryName = (countryCode, language) =>
   new Intl.DisplayNames([language, "en"], { type: "region" }).of(countryCode);
@@ -37,7 +51,7 @@ const createRegionLookup = () => {
         getCountryName(countryCode, language),
         COUNTRY_ALIASES[countryCode],
         subdivision?.local_code,
-        subdivision?.keywords.replace("Airports in", ""),
+        subdivision?.keywords.replace(REGION_KEYWORD_NOISE_PATTERN, ""),
       ].filter(Boolean),
     };
   };
@@ -84,7 +98,11 @@ const readAirports = (getRegion) => {
         iataCode,
         name.replace(municipality, "").replace(GENERIC_AIRPORT_WORDS, ""),
       ],
-      alternateNames: [iataCode, municipality].filter(Boolean).map((prefix) => `${prefix} airport`),
+      alternateNames: [
+        ...[iataCode, municipality].filter(Boolean).map((prefix) => `${prefix} airport`),
+        // A query matches any subset of these words, as in "paris cdg" and "Heathrow (LHR)".
+        `${name} ${municipality} ${iataCode}`,
+      ],
       region: getRegion(airport.iso_country, subdivisionNames.get(airport.iso_region)),
       lat: Number(Number(airport.latitude_deg).toFixed(5)),
       lon: Number(Number(airport.longitude_deg).toFixed(5)),

@@ -43,14 +43,19 @@ const listSpellings = (name) => [
   normalizeSearchText(name.replace(APOSTROPHE_PATTERN, " ")),
 ];
 
+/** "La Guardia" is also written "LaGuardia". */
+const joinLeadingParticle = (searchText) => searchText.replace(/^(de|du|la|le|mc) /, "$1");
+
 const getWeightsBySearchText = ({ primaryNames, alternateNames }) => {
   const weights = new Map();
   const addSearchTexts = (searchTexts, weight) => {
     for (const searchText of searchTexts) if (searchText) weights.set(searchText, weight);
   };
+  const primarySearchTexts = primaryNames.map(normalizeSearchText);
+  addSearchTexts(primarySearchTexts.map(joinLeadingParticle), NAME_WEIGHTS.alternate);
   addSearchTexts(alternateNames.map(normalizeSearchText), NAME_WEIGHTS.alternate);
   addSearchTexts(listSpellings(primaryNames[0]), NAME_WEIGHTS.spelling);
-  addSearchTexts(primaryNames.map(normalizeSearchText), NAME_WEIGHTS.primary);
+  addSearchTexts(primarySearchTexts, NAME_WEIGHTS.primary);
   return weights;
 };
 

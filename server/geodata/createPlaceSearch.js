@@ -1,5 +1,6 @@
 import { and, eq, sql } from "drizzle-orm";
 import { placeNames, placeNameSearch, places, regions, regionSearch } from "./geodataSchema.js";
+import { listQueryVariants } from "./listQueryVariants.js";
 import { normalizeSearchText } from "./normalizeSearchText.js";
 
 const MAX_RESULT_COUNT = 8;
@@ -10,7 +11,8 @@ const MAX_WORD_COUNT = 8;
 
 // These adjust `placeNames.score`, in which 1 is a factor of 10 in population.
 const PARTIAL_NAME_PENALTY = 1;
-const REGION_QUERY_PENALTY = 1;
+const TRAILING_REGION_PENALTY = 1;
+const LEADING_REGION_PENALTY = 3;
 const PARTIAL_REGION_PENALTY = 0.5;
 const MAX_ALTERNATE_NAME_DEFICIT = 1.5;
 
@@ -25,8 +27,8 @@ const splitNameAndRegion = (words) =>
   words.slice(1).flatMap((_, index) => {
     const [head, tail] = [words.slice(0, index + 1), words.slice(index + 1)];
     return [
-      { nameWords: head, regionWords: tail, penalty: REGION_QUERY_PENALTY },
-      { nameWords: tail, regionWords: head, penalty: 3 * REGION_QUERY_PENALTY },
+      { nameWords: head, regionWords: tail, isRegionLast: true },
+      { nameWords: tail, regionWords: head, isRegionLast: false },
     ];
   });
 
@@ -50,6 +52,8 @@ const prepareNameQueries = (database, condition) => {
       .prepare(),
   };
 };
+
+const sortByScore = (candidates) => candidates.sort((first, second) => second.score - first.score);
 
 const adjustScores = (candidates, adjustment) =>
   candidates.map((candidate) => ({ ...candidate, score: candidate.score + adjustment }));
@@ -97,11 +101,13 @@ export const createPlaceSearch = (database) => {
     ];
   };
 
-  const findByNameAndRegion = ({ nameWords, regionWords, penalty }) => {
+  const findByNameAndRegion = ({ nameWords, regionWords, isRegionLast }) => {
     const { exact, fullText } = regionalQueries;
     const name = nameWords.join(" ");
     const wholeRegion = buildWordsExpression(regionWords);
-    const region = `${wholeRegion}*`;
+    // Only the last word of a query can be incomplete.
+    const region = isRegionLast ? `${wholeRegion}*` : wholeRegion;
+    const penalty = isRegionLast ? TRAILING_REGION_PENALTY : LEADING_REGION_PENALTY;
     if (!regionQuery.get({ region })) return [];
     // After a partial name, one letter is more likely the next word of the name than a region.
     const isInitial = regionWords.join("").length === 1;
@@ -113,14 +119,23 @@ export const createPlaceSearch = (database) => {
     ];
   };
 
-  return (query) => {
-    const searchText = normalizeSearchText(query);
-    if (!searchText) return [];
+  /** An airport is indexed under one name of its town, so "wien airport" needs "vienna airport". */
+  const findAirportsByTown = (words) => {
+    if (!words.includes("airport")) return [];
+    const name = words.filter((word) => word !== "airport").join(" ");
+    const [town] = sortByScore(worldQueries.exact.all({ name }));
+    if (!town) return [];
+    const townName = normalizeSearchText(placeQuery.get(town).name);
+    return worldQueries.exact.all({ name: `${townName} airport` });
+  };
+
+  const findPlaces = (searchText) => {
     const words = searchText.split(" ", MAX_WORD_COUNT);
-    const candidates = [
+    const candidates = sortByScore([
       ...findByName(words),
       ...splitNameAndRegion(words).flatMap(findByNameAndRegion),
-    ].sort((first, second) => second.score - first.score);
+      ...findAirportsByTown(words),
+    ]);
     // A Map keeps each key at the index of its first insertion, which is its best score.
     const regionIdsByPlaceId = new Map(
       omitWeakMatches(candidates).map(({ placeId, regionId }) => [placeId, regionId]),
@@ -128,5 +143,13 @@ export const createPlaceSearch = (database) => {
     return [...regionIdsByPlaceId]
       .slice(0, MAX_RESULT_COUNT)
       .map(([placeId, regionId]) => placeQuery.get({ placeId, regionId }));
+  };
+
+  return (query) => {
+    for (const searchText of listQueryVariants(query)) {
+      const results = findPlaces(searchText);
+      if (results.length > 0) return results;
+    }
+    return [];
   };
 };

@@ -30,6 +30,7 @@ describe("searchPlaces", () => {
     ["val d isere", "Val-d'Isère"],
     ["lodz", "Łódź"],
     ["tromso", "Tromsø"],
+    ["s lake tahoe", "South Lake Tahoe"],
     // Regions
     ["paris", "Paris, Île-de-France"],
     ["Paris, TX", "Paris, Texas"],
@@ -40,10 +41,27 @@ describe("searchPlaces", () => {
     ["Washington, D.C.", "Washington, District of Columbia"],
     ["illinois springfield", "Springfield, Illinois"],
     ["Mill Valley, California, United States", "Mill Valley, California"],
+    ["Prague Czech Republic", "Prague, Prague"],
+    ["amsterdam the netherlands", "Amsterdam, North Holland"],
+    // Addresses, and regions that the index does not hold
+    ["austin tx 78701", "Austin, Texas"],
+    ["Bath BA1 1LZ, UK", "Bath, England"],
+    ["Newport, Shropshire, England", "Newport, England"],
+    ["Miami, Fla.", "Miami, Florida"],
+    ["1 Ferry Building, San Francisco, CA 94111", "San Francisco, California"],
+    ["Marienplatz 1, 80331 München", "Munich, Bavaria"],
     // Airports
     ["SFO", "San Francisco International Airport"],
     ["heathrow", "London Heathrow Airport"],
     ["munich airport", "Munich Airport"],
+    ["sydney airport", "Sydney Kingsford Smith"],
+    ["paris cdg", "Charles de Gaulle"],
+    ["London Heathrow (LHR)", "London Heathrow Airport"],
+    ["jfk terminal 4", "John F Kennedy"],
+    ["denver int'l", "Denver International Airport"],
+    ["aeropuerto de madrid", "Adolfo Suárez Madrid–Barajas Airport"],
+    ["flughafen wien", "Vienna International Airport"],
+    ["laguardia", "La Guardia Airport"],
   ])("%s ranks %s first", (query, expected) => {
     expect(listResults(query)[0].slice(0, expected.length)).toBe(expected);
   });
@@ -76,6 +94,9 @@ describe("searchPlaces", () => {
     "munich NOT berlin",
     "NEAR(munich berlin)",
     "search_text:munich",
+    "Pier 39",
+    "94111",
+    "qqqzzz, Texas, USA",
     "***",
     "🙂🙂🙂",
   ])("finds nothing for %s", (query) => {
