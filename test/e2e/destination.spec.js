@@ -83,7 +83,7 @@ test("during a trip, the owner pastes a destination and then removes it", async 
 
   await openDestinationScreen();
   await field.fill("https://maps.example.test/Ab12Cd");
-  await expect(page.getByText("This link has no coordinates.")).toBeVisible();
+  await expect(page.getByText("We can't read this link.")).toBeVisible();
   await field.fill("-122.545, 37.906");
   await expect(page.getByText("latitude first")).toBeVisible();
   await field.fill(`37°54'21.6"N 122°32'42.0"W`);

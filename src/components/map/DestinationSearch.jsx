@@ -17,8 +17,8 @@ const MAX_INPUT_LENGTH = 2000;
 const SEARCH_ERROR_TEXT = "Search unavailable";
 const INPUT_ERROR_TEXTS = {
   [InputError.INVALID_COORDINATES]: "Check the coordinates: latitude first, like 37.906, -122.545",
-  [InputError.LINK_WITHOUT_COORDINATES]:
-    "This link has no coordinates. Open it in your maps app and copy them from there.",
+  [InputError.UNSUPPORTED_LINK]:
+    "We can't read this link. Open it in your maps app and copy the coordinates.",
 };
 
 /** A field for a place name, coordinates or a map link, with its results below it. */

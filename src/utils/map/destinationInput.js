@@ -11,11 +11,11 @@ export const DEFAULT_DESTINATION_NAME = "Meeting point";
 
 export const InputError = Object.freeze({
   INVALID_COORDINATES: "invalid_coordinates",
-  LINK_WITHOUT_COORDINATES: "link_without_coordinates",
+  UNSUPPORTED_LINK: "unsupported_link",
 });
 
 /** A shared link often follows the name of its place, and a copied one may have no scheme. */
-const LINK_PATTERN = /\b(?:geo:|https?:\/\/|(?:[a-z]+\.)+[a-z]{2,}\/)\S+/i;
+const LINK_PATTERN = /\b(?:geo:|[a-z]+:\/\/|(?:[a-z]+\.)+[a-z]{2,}[/?])[^\s<>]+/i;
 
 const truncateText = (text, maxLength) => Array.from(text.trim()).slice(0, maxLength).join("");
 
@@ -41,7 +41,7 @@ export const parseDestinationInput = (text) => {
       ? { destination: createDestination(position) }
       : { error: InputError.INVALID_COORDINATES };
   }
-  if (link) return { error: InputError.LINK_WITHOUT_COORDINATES };
+  if (link) return { error: InputError.UNSUPPORTED_LINK };
   const query = truncateText(text.replace(/\s+/g, " "), MAX_PLACE_QUERY_LENGTH);
   return countCodePoints(query) >= MIN_PLACE_QUERY_LENGTH ? { query } : {};
 };

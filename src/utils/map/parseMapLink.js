@@ -1,5 +1,9 @@
 import parseCoordinates from "./parseCoordinates";
 
+/** Other providers use the same parameters differently: Yandex's `ll` has the longitude first. */
+const SUPPORTED_PROVIDER_PATTERN =
+  /^(?:(?:geo|maps|comgooglemaps|waze):|(?:https?:\/\/)?(?:\w+\.)*(?:google|apple|waze|openstreetmap|osm)\.)/i;
+
 const DECIMAL = String.raw`(-?\d+(?:\.\d+)?)`;
 const GOOGLE_PLACE_PATTERN = new RegExp(`.*!3d${DECIMAL}!4d${DECIMAL}`);
 /** The last stop of a route, with its longitude first. */
@@ -8,7 +12,9 @@ const GEO_URI_PATTERN = new RegExp(`^geo:(?!0,0\\?)${DECIMAL},${DECIMAL}`, "i");
 const CAMERA_PATTERN = new RegExp(`(?:/@|[?&]center=|#map=[\\d.]+/)${DECIMAL}[,/]${DECIMAL}`);
 const LABEL_PATTERN = /\s*\((.*\p{L}.*)\)$/u;
 
-const ROUTE_PARAMETERS = ["destination", "daddr", "to"];
+const ROUTE_PARAMETERS = ["destination", "daddr", "to", "route"];
+/** Separates the stops in OpenStreetMap's `route` and in Google's `daddr`. */
+const STOP_SEPARATOR_PATTERN = /;| to:/;
 const PLACE_PARAMETERS = ["q", "query", "coordinate", "ll"];
 
 const decodeComponent = (text) => {
@@ -40,7 +46,9 @@ const matchPosition = (link, pattern) => {
 };
 
 const getRouteDestination = (link) =>
-  ROUTE_PARAMETERS.map((name) => getParameter(link, name)).find(Boolean) ??
+  ROUTE_PARAMETERS.map((name) =>
+    getParameter(link, name).split(STOP_SEPARATOR_PATTERN).at(-1),
+  ).find(Boolean) ??
   captureComponent(link.split(/\/@|\/data=|\?/)[0], /\/maps\/dir\/.*?([^/]+)\/?$/);
 
 const parseRouteLink = (link, destination) => {
@@ -52,9 +60,10 @@ const parseRouteLink = (link, destination) => {
 
 /**
  * Returns `{lat, lon, name?}` for a geo: URI or a Google Maps, Apple Maps, Waze or OpenStreetMap link.
- * Returns null if the link does not hold the coordinates of its target, as with a shortened link.
+ * Returns null for any other link, and for one without its target's coordinates, as a shortened one.
  */
 const parseMapLink = (link) => {
+  if (!SUPPORTED_PROVIDER_PATTERN.test(link)) return null;
   const routeDestination = getRouteDestination(link);
   if (routeDestination) return parseRouteLink(link, routeDestination);
 
