@@ -10,7 +10,7 @@ const getUnselectedTextError = (text) =>
 /**
  * Holds the state of a DestinationField, and works with `validateFields`. `value` is the selected
  * `{name, lat, lon}`, the typed coordinates or null. Other typed text is invalid unless its search
- * has failed, in which case the destination is skipped.
+ * has failed, in which case the destination is skipped. Skipping never replaces `initialValue`.
  */
 const useDestinationField = (initialValue = null) => {
   // A trip does not store the region of its destination, so it is known only after a search.
@@ -19,6 +19,7 @@ const useDestinationField = (initialValue = null) => {
   const input = useMemo(() => parseDestinationInput(textField.value), [textField.value]);
   const search = usePlaceSearch(input.query);
   const value = selection.destination ?? input.destination ?? null;
+  const isSkipped = search.hasFailed && initialValue === null;
 
   return {
     ...textField,
@@ -28,7 +29,7 @@ const useDestinationField = (initialValue = null) => {
     search,
     isDirty: textField.isDirty || !shallowEqual(value, initialValue),
     isEmpty: !value && !textField.isDirty,
-    validate: () => value !== null || search.hasFailed || textField.validate(),
+    validate: () => value !== null || isSkipped || textField.validate(),
     selectDestination(destination, region) {
       setSelection({ destination, region });
       textField.inputProps.onChangeText("");
