@@ -1,31 +1,37 @@
 import { useEffect, useEffectEvent, useState } from "react";
-import { useSelector } from "react-redux";
+import { useSelector, useStore } from "react-redux";
 import { selectOwnFix } from "@redux/selectors/mapSelectors";
+import { getServerTime } from "@redux/slices/connectionSlice";
 import { selectIsSharingLocation } from "@redux/slices/locationSlice";
 import useServices from "./useServices";
 
 const POSITION_INTERVAL_MS = 1000;
 const POSITION_TIMEOUT_MS = 15_000;
+/** An older position, from a stalled watch or from the cache of iOS, may be far from the user. */
+const MAX_POSITION_AGE_MS = 10_000;
 
 /**
  * `locateUser()` obtains one position for `onPosition`, and shares it with nobody. `status` is "idle",
  * "locating", "denied" or "unavailable".
  */
 const useOwnPosition = (onPosition) => {
+  const store = useStore();
   const { geolocation, permissions } = useServices();
   const [status, setStatus] = useState("idle");
   const isLocating = status === "locating";
   const isSharing = useSelector(selectIsSharingLocation);
   const sharedFix = useSelector((state) => (isLocating && isSharing ? selectOwnFix(state) : null));
 
-  const reportPosition = useEffectEvent(({ lat, lon }) => {
+  const reportPosition = useEffectEvent(({ lat, lon, ageMs }) => {
+    if (ageMs > MAX_POSITION_AGE_MS) return;
     setStatus("idle");
     onPosition({ lat, lon });
   });
 
   useEffect(() => {
-    if (sharedFix) reportPosition(sharedFix);
-  }, [sharedFix]);
+    if (!sharedFix) return;
+    reportPosition({ ...sharedFix, ageMs: getServerTime(store.getState()) - sharedFix.at });
+  }, [sharedFix, store]);
 
   useEffect(() => {
     if (!isLocating) return undefined;

@@ -70,9 +70,10 @@ export default class LocationReporter {
   }
 
   #handlePosition({ ageMs, ...position }) {
-    if (ageMs > MAX_FIX_AGE_MS) return;
+    // A restarted watch can repeat the position from before a stall, which must not end the stall.
+    if (ageMs >= STALL_TIMEOUT_MS) return;
     this.#newestSample = { position, obtainedAt: Date.now() - ageMs };
-    this.#stallDeadline.start(STALL_TIMEOUT_MS, this.#options.onStall);
+    this.#stallDeadline.start(STALL_TIMEOUT_MS - ageMs, this.#options.onStall);
     this.#options.onPosition(position, ageMs);
     // onPosition calls stop if it finds that the trip has expired.
     if (this.#watch) this.#scheduleSend();

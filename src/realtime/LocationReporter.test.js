@@ -76,6 +76,13 @@ test("a position is not repeated when the watch goes silent", () => {
   expect(sentFixes).toHaveLength(1);
 });
 
+test("a position from before a stall does not end the stall", () => {
+  const { sentFixes, emitPosition, onPosition } = startReporter();
+  emitPosition(0, { ageMs: STALL_TIMEOUT_MS });
+  expect(onPosition).not.toHaveBeenCalled();
+  expect(sentFixes).toEqual([]);
+});
+
 test("offline, only the newest position is kept, and it is sent on reconnect with its age", () => {
   const { reporter, connection, sentFixes, emitPosition } = startReporter();
   connection.isOnline = false;
@@ -96,11 +103,8 @@ test("a reconnect repeats a fix that the previous connection may have dropped", 
   expect(sentFixes.map(({ ageMs }) => ageMs)).toEqual([500, 2500]);
 });
 
-test("a position older than 3 minutes is neither shown nor sent", () => {
-  const { reporter, connection, sentFixes, emitPosition, onPosition } = startReporter();
-  emitPosition(0, { ageMs: 180_001 });
-  expect(onPosition).not.toHaveBeenCalled();
-
+test("a position older than 3 minutes is not sent on reconnect", () => {
+  const { reporter, connection, sentFixes, emitPosition } = startReporter();
   connection.isOnline = false;
   emitPosition(0);
   jest.advanceTimersByTime(180_001);

@@ -4,12 +4,12 @@ import moveNorth from "../support/moveNorth.js";
 import { getCrewRow, openTab } from "./support/crew.js";
 import expectNoSeriousViolations from "./support/expectNoSeriousViolations.js";
 import { expect, test } from "./support/fixtures.js";
+import { getMarker } from "./support/map.js";
 import { getButton, getField, getHeading, getToast } from "./support/phoneScreens.js";
 
 const DESTINATION = { name: "Mill Valley", lat: 37.90604, lon: -122.54498 };
 const START_POSITION = moveNorth(DESTINATION, 6000);
 
-const getMarker = (page, name) => page.getByRole("button", { name: new RegExp(`^${name}, `) });
 const pressDialogButton = (page, name) =>
   page.getByRole("dialog").getByRole("button", { name }).click();
 

@@ -1,5 +1,6 @@
 import { getDistance } from "geolib";
 import { TRIP_DURATION_MS } from "@common/limits";
+import { STALL_TIMEOUT_MS } from "@realtime/LocationReporter";
 import { selectMember } from "@redux/selectors/memberSelectors";
 import { selectTrip, selectTripPhase, TripPhase } from "@redux/selectors/tripSelectors";
 import { selectIsSocketLive } from "@redux/slices/connectionSlice";
@@ -8,8 +9,8 @@ import {
   selectFix,
   selectFixesByUserId,
   selectIsSharingLocation,
+  selectIsWatchStalled,
   selectLocationPermission,
-  watchStalled,
 } from "@redux/slices/locationSlice";
 import { selectUserId } from "@redux/slices/sessionSlice";
 import { leaveRequested, liveTripSelected } from "@redux/slices/tripsSlice";
@@ -88,8 +89,12 @@ const startSharing = async (isFrameDropped = () => false) => {
 };
 
 const listWatches = (client) => client.services.geolocation.getWatches();
+/** Omits the observing owner, who sends no fix and whom the status job can mark as offline. */
 const listStatuses = (trip) =>
-  trip.socket.listEvents("member.updated").map(({ member }) => member.status);
+  trip.socket
+    .listEvents("member.updated")
+    .filter(({ member }) => member.role !== "owner")
+    .map(({ member }) => member.status);
 
 describe("fixes", () => {
   test("another member's store follows a fix from the snapshot to the Leave", async () => {
@@ -130,13 +135,23 @@ describe("fixes", () => {
     expect(listWatches(client)).toMatchObject([{ intervalMs: 6000 }]);
   });
 
-  test("a stalled watch is replaced on return to the foreground", async () => {
+  test("a stalled watch is replaced, but only in the foreground", async () => {
     const { client } = await startSharing();
-    const [stalledWatch] = listWatches(client);
-    client.dispatch(watchStalled());
+    const stallWatch = async () => {
+      const [watch] = listWatches(client);
+      emitPosition(client, 9000, { ageMs: STALL_TIMEOUT_MS - 1 });
+      await client.waitForState(selectIsWatchStalled);
+      return watch;
+    };
+    const foregroundWatch = await stallWatch();
+    expect(listWatches(client)).not.toContain(foregroundWatch);
+
+    client.services.appState.setActive(false);
+    const backgroundWatch = await stallWatch();
+    expect(listWatches(client)).toContain(backgroundWatch);
     client.services.appState.setActive(true);
     expect(listWatches(client)).toHaveLength(1);
-    expect(listWatches(client)).not.toContain(stalledWatch);
+    expect(listWatches(client)).not.toContain(backgroundWatch);
   });
 
   test("a relaunch resumes sharing, and no position was stored on the device", async () => {

@@ -69,7 +69,7 @@ const LocationNotice = ({ tripId, style }) => {
     stalled: {
       icon: LocateOff,
       title: "Looking for your location…",
-      description: "Check that location is on for this device.",
+      description: "Check that precise location is on.",
     },
   }[sharingState];
   if (!notice) return null;

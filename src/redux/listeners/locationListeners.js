@@ -72,13 +72,23 @@ const registerReporterListeners = ({ dispatch, getState, services, observe, onDi
     return isWritten;
   };
 
+  // With when-in-use permission, iOS delivers positions only to a watch started in the foreground.
+  const restartStalledWatch = () => {
+    if (appState.isActive() && selectIsWatchStalled(getState())) reporter.start();
+  };
+
+  const handleStall = () => {
+    dispatch(watchStalled());
+    restartStalledWatch();
+  };
+
   const createReporter = (tripId) =>
     new LocationReporter({
       geolocation,
       mode: selectLiveTrip(getState()).mode,
       send: (event) => sendFix(tripId, event),
       onPosition: handlePosition,
-      onStall: () => dispatch(watchStalled()),
+      onStall: handleStall,
       onDenied: () => dispatch(locationPermissionChanged("denied")),
     });
 
@@ -103,12 +113,7 @@ const registerReporterListeners = ({ dispatch, getState, services, observe, onDi
     if (isConnected) reporter?.handleReconnect();
   });
 
-  // With when-in-use permission, iOS delivers positions only to a watch started in the foreground.
-  onDispose(
-    appState.subscribe((isActive) => {
-      if (isActive && selectIsWatchStalled(getState())) reporter.start();
-    }),
-  );
+  onDispose(appState.subscribe(restartStalledWatch));
   onDispose(stopReporter);
 };
 
