@@ -4,6 +4,7 @@ export const DialogsContext = createContext(null);
 
 /**
  * Returns functions that open a dialog. A new dialog replaces the open one, which counts as canceled.
+ * A change of session or live trip also cancels a confirmation or menu.
  *
  * - `confirmAction({title, message?, confirmLabel?, cancelLabel?, isDestructive?})` resolves to a
  *   boolean. A `cancelLabel` of null leaves one button.

@@ -2,6 +2,7 @@ import { useEffect, useMemo, useRef, useState } from "react";
 import { Keyboard } from "react-native";
 import { useSelector } from "react-redux";
 import { DialogsContext } from "@hooks/useDialogs";
+import { selectLiveTripId } from "@redux/selectors/tripSelectors";
 import { selectUserId } from "@redux/slices/sessionSlice";
 import ConfirmDialog from "./ConfirmDialog";
 import MenuDialog from "./MenuDialog";
@@ -11,7 +12,9 @@ import ProgressDialog from "./ProgressDialog";
 const DialogProvider = ({ SheetComponent, progressIndicator, children }) => {
   const [dialog, setDialog] = useState(null);
   const closeLatestDialogRef = useRef(null);
+  const dialogCountRef = useRef(0);
   const userId = useSelector(selectUserId);
+  const liveTripId = useSelector(selectLiveTripId);
 
   const dialogs = useMemo(() => {
     /** Returns `onClose(isConfirmed)`, which has no effect on a later dialog. */
@@ -22,8 +25,10 @@ const DialogProvider = ({ SheetComponent, progressIndicator, children }) => {
         setDialog((current) => (current?.onClose === onClose ? null : current));
         onResult?.(isConfirmed);
       };
-      closeLatestDialogRef.current = onClose;
-      setDialog({ Component, props, onClose });
+      // A progress dialog has no result to cancel, and stays until its request settles.
+      closeLatestDialogRef.current = Component === ProgressDialog ? null : onClose;
+      dialogCountRef.current += 1;
+      setDialog({ key: dialogCountRef.current, Component, props, onClose });
       return onClose;
     };
     return {
@@ -33,11 +38,11 @@ const DialogProvider = ({ SheetComponent, progressIndicator, children }) => {
     };
   }, [progressIndicator]);
 
-  // A dialog's actions belong to the session in which it was opened.
+  // A dialog's actions belong to the session and the live trip in which it was opened.
   useEffect(() => {
     if (!userId) return undefined;
     return () => closeLatestDialogRef.current?.(false);
-  }, [userId]);
+  }, [userId, liveTripId]);
 
   const isProgress = dialog?.Component === ProgressDialog;
   return (
@@ -49,7 +54,7 @@ const DialogProvider = ({ SheetComponent, progressIndicator, children }) => {
         label={dialog?.props.title}
         onClose={dialog && !isProgress ? () => dialog.onClose(false) : undefined}
       >
-        {dialog && <dialog.Component {...dialog.props} onClose={dialog.onClose} />}
+        {dialog && <dialog.Component key={dialog.key} {...dialog.props} onClose={dialog.onClose} />}
       </SheetComponent>
     </DialogsContext>
   );

@@ -2,7 +2,9 @@ import { act, fireEvent, render, renderHook, screen, waitFor } from "@testing-li
 import { Text } from "react-native";
 import useDialogs from "@hooks/useDialogs";
 import createAppStore from "@redux/createAppStore";
+import { sessionStarted } from "@redux/slices/sessionSlice";
 import { displayToast } from "@redux/slices/toastSlice";
+import { membershipRevoked, tripEntered } from "@redux/slices/tripsSlice";
 import createTestServices from "../../../test/support/createTestServices";
 import AppProviders from "./AppProviders";
 
@@ -87,6 +89,36 @@ test("a dialog cancels the one that it replaces, and outlasts an earlier progres
     hideProgress();
   });
   expect(screen.queryByText("Sign out?")).toBeNull();
+  await act(() => jest.advanceTimersByTimeAsync(300));
   pressButton("OK");
   expect(await Promise.all(answerPromises)).toEqual([false, true]);
+});
+
+test("a double tap does not confirm the dialog that its first tap opened", async () => {
+  const { confirmAction } = await renderDialogs();
+  const onAnswer = jest.fn();
+  for (const title of ["Block Ria?", "Get a new code too?"]) {
+    act(() => void confirmAction({ title }).then(onAnswer));
+    await act(() => jest.advanceTimersByTimeAsync(299));
+    await act(async () => pressButton("OK"));
+    expect(onAnswer).not.toHaveBeenCalled();
+
+    await act(() => jest.advanceTimersByTimeAsync(1));
+    await act(async () => pressButton("OK"));
+    expect(onAnswer.mock.calls).toEqual([[true]]);
+    onAnswer.mockClear();
+  }
+});
+
+test("the end of the live trip cancels an open dialog", async () => {
+  const { confirmAction } = await renderDialogs();
+  const onAnswer = jest.fn();
+  await act(async () => {
+    store.dispatch(sessionStarted({ token: "token", user: { id: "ria" }, isSignedIn: false }));
+    store.dispatch(tripEntered({ id: "trip-1", mode: "drive", status: "active", closesAt: null }));
+  });
+  act(() => void confirmAction({ title: "Leave this trip?" }).then(onAnswer));
+
+  await act(async () => store.dispatch(membershipRevoked({ tripId: "trip-1" })));
+  expect(onAnswer.mock.calls).toEqual([[false]]);
 });

@@ -10,7 +10,7 @@ import ToastCard from "./ToastCard";
 
 const NO_ANIMATION = { type: "timing", duration: 0 };
 
-const toastConfig = {
+const RENDERERS_BY_TYPE = {
   // The live region stays mounted, and a hidden toast leaves no text for screen readers to find.
   card: ({ isVisible, props }) => (
     <View role="status" style={styles.region}>
@@ -36,7 +36,7 @@ const ToastHost = ({ showsEarlierToast = false }) => {
   return (
     <Toast
       type="card"
-      config={toastConfig}
+      config={RENDERERS_BY_TYPE}
       topOffset={insets.top + 8}
       swipeable={false}
       animationConfig={isReducedMotion ? NO_ANIMATION : undefined}

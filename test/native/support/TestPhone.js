@@ -21,6 +21,10 @@ const hasUnwrappedText = ({ type, children }) =>
   type !== "Text" &&
   children.some((child) => typeof child === "string");
 
+const acceptsPointerEvents = ({ props, parent }) =>
+  require("react-native").StyleSheet.flatten(props.style)?.pointerEvents !== "none" &&
+  (!parent || acceptsPointerEvents(parent));
+
 const createLaunchModules = (initialUrl) => {
   const emitterMethods = { addListener() {}, removeListeners() {} };
   const linkingModule = {
@@ -109,7 +113,12 @@ export default class TestPhone {
   }
 
   async pressControl(name, role = "button") {
-    this.fireEvent(await this.screen.findByRole(role, { name, disabled: false }), "press");
+    const control = await getTestingLibrary().waitFor(() => {
+      const element = this.screen.getByRole(role, { name, disabled: false });
+      expect(acceptsPointerEvents(element)).toBe(true);
+      return element;
+    });
+    this.fireEvent(control, "press");
   }
 
   async enterText(label, text) {
