@@ -1,23 +1,31 @@
 import createEmitter from "@utils/createEmitter";
 
+const EXPIRY_NOTIFICATION_ID = "expiry";
+
 /** The `notifications` service in memory. `getDisplayed` and `press` act as the notification tray. */
 const createFakeNotifications = () => {
   const pressEmitter = createEmitter();
-  const notificationsByTripId = new Map();
+  const notificationsById = new Map();
   return {
     async requestPermission() {},
     async display(notification) {
-      notificationsByTripId.set(notification.tripId, notification);
+      notificationsById.set(notification.tripId, notification);
     },
     async cancel(tripId) {
-      notificationsByTripId.delete(tripId);
+      notificationsById.delete(tripId);
+    },
+    async displayExpiryWarning(notification) {
+      notificationsById.set(EXPIRY_NOTIFICATION_ID, notification);
+    },
+    async cancelExpiryWarning() {
+      notificationsById.delete(EXPIRY_NOTIFICATION_ID);
     },
     getInitialPress: async () => null,
     subscribeToPress: pressEmitter.subscribe,
 
-    getDisplayed: () => [...notificationsByTripId.values()],
+    getDisplayed: () => [...notificationsById.values()],
     press(tripId) {
-      notificationsByTripId.delete(tripId);
+      notificationsById.delete(tripId);
       pressEmitter.emit({ tripId });
     },
   };

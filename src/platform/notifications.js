@@ -4,12 +4,17 @@ import displayNotification from "./displayNotification";
 import { subscribeToNotifeeEvents } from "./notifeeEvents";
 import { enqueuePermissionRequest } from "./permissionRequestQueue";
 
-const CHAT_CHANNEL = {
-  id: "chat",
-  name: "Chat messages",
-  importance: AndroidImportance.HIGH,
-  sound: "default",
-};
+const ALERT_OPTIONS = { importance: AndroidImportance.HIGH, sound: "default" };
+const CHAT_CHANNEL = { id: "chat", name: "Chat messages", ...ALERT_OPTIONS };
+const EXPIRY_CHANNEL = { id: "expiry", name: "Trip ending soon", ...ALERT_OPTIONS };
+const EXPIRY_NOTIFICATION_ID = "expiry";
+
+const displayAlert = (options) =>
+  displayNotification({
+    ...options,
+    android: { ...ALERT_OPTIONS, showTimestamp: true },
+    ios: { sound: ALERT_OPTIONS.sound },
+  });
 
 const getNotificationId = (tripId) => `chat:${tripId}`;
 
@@ -30,7 +35,7 @@ subscribeToNotifeeEvents(({ type, detail }) => {
   pressListeners.forEach((listener) => listener({ tripId: press.tripId }));
 });
 
-/** The `notifications` service. It shows one chat notification per trip. */
+/** The `notifications` service. It shows one chat notification per trip, and one expiry warning. */
 const notifications = {
   requestPermission: () =>
     enqueuePermissionRequest(async () => {
@@ -40,17 +45,20 @@ const notifications = {
     }),
 
   display: ({ tripId, title, body }) =>
-    displayNotification({
+    displayAlert({
       id: getNotificationId(tripId),
       title,
       body,
       data: { tripId, displayId: createUuid() },
       channel: CHAT_CHANNEL,
-      android: { importance: CHAT_CHANNEL.importance, sound: "default", showTimestamp: true },
-      ios: { sound: "default" },
     }),
 
   cancel: (tripId) => notifee.cancelDisplayedNotification(getNotificationId(tripId)),
+
+  displayExpiryWarning: ({ title, body }) =>
+    displayAlert({ id: EXPIRY_NOTIFICATION_ID, title, body, channel: EXPIRY_CHANNEL }),
+
+  cancelExpiryWarning: () => notifee.cancelDisplayedNotification(EXPIRY_NOTIFICATION_ID),
 
   /** Resolves to `{tripId}` if a chat notification opened the app, and otherwise to null. */
   async getInitialPress() {

@@ -30,6 +30,14 @@ describe.each(["ios", "android"])("on %s", (os) => {
     expect(getDisplayed()).toEqual([]);
   });
 
+  test("shows and cancels an expiry warning beside the chat notification", async () => {
+    await displayMessage();
+    await notifications.displayExpiryWarning({ title: "Ridge loop", body: "Ends soon" });
+    expect(getDisplayed()).toMatchObject([{ id: "chat:trip-1" }, { body: "Ends soon" }]);
+    await notifications.cancelExpiryWarning();
+    expect(getDisplayed()).toMatchObject([{ id: "chat:trip-1" }]);
+  });
+
   test("shows markup as text", async () => {
     const expectedTextsByPlatform = {
       ios: { title: MESSAGE.title, body: MESSAGE.body },

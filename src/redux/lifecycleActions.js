@@ -28,6 +28,9 @@ export const sessionCleared = createAction("app/sessionCleared");
 /** Each slice drops its data for `payload.tripId`. */
 export const tripDiscarded = createAction("app/tripDiscarded");
 
+/** The live trip neared `closesAt` while the app was in the background. The payload is `{title, body}`. */
+export const expiryWarningIssued = createAction("app/expiryWarningIssued");
+
 /** The network or the app came back, or a push message arrived. */
 export const resyncRequested = createAction("app/resyncRequested");
 

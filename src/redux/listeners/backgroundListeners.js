@@ -1,4 +1,5 @@
 import registerChatNotificationListeners from "./chatNotificationListeners";
+import registerExpiryNotificationListeners from "./expiryNotificationListeners";
 import registerForegroundServiceListeners from "./foregroundServiceListeners";
 import registerPushListeners from "./pushListeners";
 
@@ -6,6 +7,7 @@ import registerPushListeners from "./pushListeners";
 const registerBackgroundListeners = (context) => {
   registerForegroundServiceListeners(context);
   registerChatNotificationListeners(context);
+  registerExpiryNotificationListeners(context);
   registerPushListeners(context);
 };
 

@@ -10,6 +10,7 @@ import createPhoneStore from "../createPhoneStore";
 import { selectLiveTripId } from "../selectors/tripSelectors";
 import { messagesRead } from "../slices/chatSlice";
 import { selectIsSharingLocation } from "../slices/locationSlice";
+import { selectLatestToast } from "../slices/toastSlice";
 import { leaveRequested, tripEntered } from "../slices/tripsSlice";
 import { clearSession, startSession } from "../thunks/sessionThunks";
 
@@ -205,7 +206,10 @@ describe("foreground service", () => {
 });
 
 describe("chat notifications", () => {
-  beforeEach(() => enterTrip());
+  beforeEach(() => {
+    trip = { ...trip, closesAt: null };
+    return enterTrip();
+  });
 
   test("shows the newest background message until the chat is read", async () => {
     await setAppActive(false);
@@ -247,6 +251,25 @@ describe("chat notifications", () => {
       [expect.objectContaining({ body: "Jo: After the tunnel" })],
     ]);
   });
+});
+
+test("a background expiry warning is one notification, and a toast on returning", async () => {
+  const displayWarning = jest.spyOn(services.notifications, "displayExpiryWarning");
+  await setAppActive(false);
+  await enterTrip();
+  await advanceTime(TRIP_DURATION_MS / 2);
+  services.push.deliverMessage();
+  await advanceTime();
+  expect(displayWarning).toHaveBeenCalledTimes(1);
+  expect(services.notifications.getDisplayed()).toEqual([
+    { title: "Coast weekend", body: "This trip ends in 2 minutes" },
+  ]);
+  expect(selectLatestToast(store.getState())).toBeNull();
+
+  await setAppActive(true);
+  expect(selectLatestToast(store.getState()).text).toBe("This trip ends in 1 minute");
+  await advanceTime(TRIP_DURATION_MS / 2);
+  expect(services.notifications.getDisplayed()).toEqual([]);
 });
 
 test("a push message reconnects the socket and reloads the account and trips", async () => {

@@ -1,6 +1,5 @@
-import { isAnyOf } from "@reduxjs/toolkit";
 import Deadline from "@realtime/Deadline";
-import { deadlineCheckRequested, resyncRequested } from "../lifecycleActions";
+import { deadlineCheckRequested, expiryWarningIssued, resyncRequested } from "../lifecycleActions";
 import { selectActiveTrips, selectLiveTripId } from "../selectors/tripSelectors";
 import { getServerTime, selectServerTimeOffsetMs } from "../slices/connectionSlice";
 import { displayToast } from "../slices/toastSlice";
@@ -11,9 +10,11 @@ const MINUTE_MS = 60_000;
 const WARNING_THRESHOLDS_MS = [10 * MINUTE_MS, 60 * MINUTE_MS];
 
 /** Warns before `closesAt` and closes the trip at `closesAt`, with or without a connection. */
-const registerExpiryListeners = ({ dispatch, getState, onAction, observe, onDispose }) => {
+const registerExpiryListeners = (context) => {
+  const { dispatch, getState, services, onAction, observe, onDispose } = context;
   const deadline = new Deadline();
-  let lastWarningKey = null;
+  let lastToastKey = null;
+  let lastBackgroundKey = null;
 
   const getRemainingMs = (trip) => trip.closesAt - getServerTime(getState());
   const getExpiringTrips = () =>
@@ -23,11 +24,18 @@ const registerExpiryListeners = ({ dispatch, getState, onAction, observe, onDisp
     const remainingMs = getRemainingMs(trip);
     const thresholdMs = WARNING_THRESHOLDS_MS.find((candidateMs) => remainingMs <= candidateMs);
     const warningKey = `${trip.id}:${trip.closesAt}:${thresholdMs}`;
-    if (!thresholdMs || warningKey === lastWarningKey) return;
-    lastWarningKey = warningKey;
+    if (!thresholdMs || warningKey === lastToastKey) return;
     const minuteCount = Math.ceil(remainingMs / MINUTE_MS);
-    const unit = minuteCount === 1 ? "minute" : "minutes";
-    dispatch(displayToast({ text: `This trip ends in ${minuteCount} ${unit}`, tone: "warning" }));
+    const text = `This trip ends in ${minuteCount} ${minuteCount === 1 ? "minute" : "minutes"}`;
+
+    // A toast would time out unseen in the background, so it is deferred until the app is active.
+    if (services.appState.isActive()) {
+      lastToastKey = warningKey;
+      dispatch(displayToast({ text, tone: "warning" }));
+    } else if (warningKey !== lastBackgroundKey) {
+      lastBackgroundKey = warningKey;
+      dispatch(expiryWarningIssued({ title: trip.name, body: text }));
+    }
   };
 
   const checkExpiry = () => {
@@ -50,7 +58,8 @@ const registerExpiryListeners = ({ dispatch, getState, onAction, observe, onDisp
   observe(selectActiveTrips, checkExpiry);
   observe(selectLiveTripId, checkExpiry);
   observe(selectServerTimeOffsetMs, checkExpiry);
-  onAction(isAnyOf(deadlineCheckRequested, resyncRequested), () => deadline.fireIfDue());
+  onAction(resyncRequested, checkExpiry);
+  onAction(deadlineCheckRequested, () => deadline.fireIfDue());
   onDispose(() => deadline.cancel());
 };
 
