@@ -7,6 +7,7 @@ import {
   TripPhase,
 } from "@redux/selectors/tripSelectors";
 import { selectUserId } from "@redux/slices/sessionSlice";
+import { selectSettings, settingsChanged } from "@redux/slices/settingsSlice";
 import { selectLatestToast } from "@redux/slices/toastSlice";
 import { leaveRequested } from "@redux/slices/tripsSlice";
 import { fetchTrips } from "@redux/thunks/tripThunks";
@@ -62,6 +63,16 @@ test("warns 60 and 10 minutes before closesAt, by the server's clock", async () 
   await advanceMinutes(10);
   await waitForPhase(TripPhase.ENDED);
   expect(client.select(selectTrip, trip.id).closedReason).toBe("expired");
+});
+
+test("Glove mode survives a relaunch, and ends with the trip", async () => {
+  client.dispatch(settingsChanged({ gloveMode: true }));
+  client = await client.relaunch();
+  expect(client.select(selectSettings).gloveMode).toBe(true);
+
+  await owner.call("POST", `/trips/${trip.id}/close`);
+  await waitForPhase(TripPhase.ENDED);
+  expect(client.select(selectSettings).gloveMode).toBe(false);
 });
 
 test("an offline Leave survives a relaunch and is sent on reconnecting", async () => {

@@ -13,6 +13,7 @@ import {
 import { memberRemovalReceived, memberUpdateReceived, tripClosureReceived } from "../serverEvents";
 import { getServerTime, socketStatusChanged } from "../slices/connectionSlice";
 import { selectUserId } from "../slices/sessionSlice";
+import { selectSettings, settingsChanged } from "../slices/settingsSlice";
 import { displayToast } from "../slices/toastSlice";
 import { membershipRevoked, TripAccess, tripClosed } from "../slices/tripsSlice";
 import { failMessages } from "../thunks/chatOutboxThunks";
@@ -21,7 +22,7 @@ import { fetchTrip, fetchTrips } from "../thunks/tripThunks";
 
 /** Caches trips, and applies closures and membership changes that the server reports. */
 const registerTripListeners = (context) => {
-  const { dispatch, getState, onAction } = context;
+  const { dispatch, getState, onAction, observe } = context;
 
   persistRecords(context, StoragePrefix.TRIP, selectTripRecordsById);
   persistValue(context, StorageKey.LIVE_TRIP_ID, selectLiveTripId);
@@ -42,6 +43,13 @@ const registerTripListeners = (context) => {
   onAction(isAnyOf(restoreStoredState.fulfilled, signIn.fulfilled, resyncRequested), () =>
     dispatch(fetchTrips()),
   );
+
+  // Glove mode survives a relaunch, but the next trip must open on its map.
+  observe(selectLiveTripId, (_, previousTripId) => {
+    if (previousTripId && selectSettings(getState()).gloveMode) {
+      dispatch(settingsChanged({ gloveMode: false }));
+    }
+  });
 
   onAction(tripClosureReceived, ({ payload }) => markTripClosed(payload.tripId, payload.reason));
 
