@@ -9,11 +9,15 @@ const MAX_FONT_SCALES = { display: 1.5, title: 1.75 };
 const AppText = ({ variant = "body", color = palette.primary, style, ...textProps }) => (
   <Text
     maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
-    style={[styles[variant], { color }, style]}
+    style={[styles.base, styles[variant], { color }, style]}
     {...textProps}
   />
 );
 
 export default AppText;
 
-const styles = StyleSheet.create({ ...typography });
+const styles = StyleSheet.create({
+  // Yoga's defaults. In CSS, a flex item shrinks by default, but never below its longest word.
+  base: { flexShrink: 0, minWidth: 0 },
+  ...typography,
+});
