@@ -6,8 +6,8 @@ import helmet from "helmet";
 import { ErrorCode } from "../../common/protocol.js";
 import { HttpError } from "./HttpError.js";
 
-// A pattern without parameters, so that a link with a malformed escape still opens the Join form.
-export const JOIN_PAGE_PATHS = ["/", /^\/j\/[^/]*\/?$/i];
+// A pattern without parameters, so that a truncated, extended or malformed link opens the Join form.
+export const JOIN_PAGE_PATHS = ["/", /^\/j(?:\/.*)?$/i];
 
 const GOOGLE_TILE_ORIGIN = "https://tile.googleapis.com";
 /** react-native-web inserts its rules into an empty style element, through the CSSOM. */

@@ -50,7 +50,14 @@ test("serves one page for every code, and a GET joins nobody", async () => {
     headers: { "content-type": "text/html; charset=utf-8", "cache-control": "no-cache" },
   });
 
-  for (const urlPath of [`/j/${trip.code}`, `/J/${trip.code}/?ref=sms`, "/j/AAAAAA", "/j/%E0%"]) {
+  for (const urlPath of [
+    `/j/${trip.code}`,
+    `/J/${trip.code}/?ref=sms`,
+    "/j/AAAAAA",
+    "/j/%E0%",
+    "/j",
+    "/j/AAAAAA/)",
+  ]) {
     expect(await requestPath(urlPath)).toEqual({
       ...rootResponse,
       headers: { ...rootResponse.headers, date: expect.any(String) },
