@@ -9,6 +9,7 @@ import {
 import { openTab } from "./support/crew.js";
 import expectNoSeriousViolations from "./support/expectNoSeriousViolations.js";
 import { expect, test } from "./support/fixtures.js";
+import { getButton } from "./support/phoneScreens.js";
 
 const relaunchIntoChat = async (page) => {
   await page.reload();
@@ -101,6 +102,11 @@ test("a failed message can be retried, copied or deleted, and outlasts the trip"
   await page.getByRole("button", { name: "Delete", exact: true }).click();
   await expectMessageTexts(page, ["Accepted", "Retried", "Kept"]);
   expect(await listStoredTexts(owner, trip)).toEqual(["Accepted", "Retried"]);
+
+  await getButton(page, "Trip menu").click();
+  await getButton(page, /^Leave/).click();
+  await expect(page.getByText("1 unsent message will be lost.")).toBeVisible();
+  await getButton(page, "Cancel").click();
 
   await owner.call("POST", `/trips/${trip.id}/close`);
   await page.getByRole("button", { name: "Back to Home" }).click();

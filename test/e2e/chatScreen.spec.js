@@ -171,4 +171,12 @@ test("the chat opens at the unread divider, and reading lowers the badge", async
   await sendMessage(page, "Caught up");
   await expect(getMessage(page, "Caught up")).toBeInViewport();
   await expect(badge).toBeHidden();
+
+  // With little more than a screen unread, a scroll past the divider would reach the end.
+  await openTab(page, "Crew");
+  await sendMessageRange(socket, 61, 72);
+  await expect(badge).toHaveText("12");
+  await openTab(page, "Chat");
+  await expect(badge).toHaveText(/^[3-6]$/);
+  await expect(getNumberedMessage(page, 61)).toBeInViewport();
 });
