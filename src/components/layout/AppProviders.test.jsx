@@ -1,5 +1,6 @@
 import { act, fireEvent, render, renderHook, screen, waitFor } from "@testing-library/react-native";
 import { Text } from "react-native";
+import Toast from "react-native-toast-message";
 import useDialogs from "@hooks/useDialogs";
 import createAppStore from "@redux/createAppStore";
 import { sessionStarted } from "@redux/slices/sessionSlice";
@@ -75,6 +76,20 @@ test("a toast from before the mount is not shown, and a new one disappears by it
   expect(screen.getByText("Ria joined")).toBeOnTheScreen();
   await act(() => jest.advanceTimersByTimeAsync(5000));
   expect(screen.queryByText("Ria joined")).toBeNull();
+});
+
+test("a toast outlasts the previous toast's timeout, even if that is due before the render", async () => {
+  render(<Text>Home</Text>, { wrapper: createWrapper() });
+  await screen.findByText("Home");
+  await act(async () => store.dispatch(displayToast({ text: "Tom joined" })));
+
+  const showToast = Toast.show;
+  jest.spyOn(Toast, "show").mockImplementationOnce((options) => {
+    showToast(options);
+    jest.advanceTimersByTime(5000);
+  });
+  await act(async () => store.dispatch(displayToast({ text: "Ria joined" })));
+  expect(screen.getByText("Ria joined")).toBeOnTheScreen();
 });
 
 test("a dialog cancels the one that it replaces, and outlasts an earlier progress dialog", async () => {

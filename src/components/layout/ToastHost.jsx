@@ -29,6 +29,8 @@ const ToastHost = ({ showsEarlierToast = false }) => {
 
   useEffect(() => {
     if (toast === toastAtMount) return;
+    // `show` leaves the previous toast's timer running until the next render, and `hide` clears it.
+    Toast.hide();
     Toast.show({ props: toast });
     AccessibilityInfo.announceForAccessibility(toast.text);
   }, [toast, toastAtMount]);
