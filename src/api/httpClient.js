@@ -3,7 +3,7 @@ import { ErrorCode, SERVER_TIME_HEADER } from "@common/protocol";
 import { ClientErrorCode } from "@utils/clientErrorCodes";
 import ApiError from "./ApiError";
 
-const REQUEST_TIMEOUT_MS = 10_000;
+export const REQUEST_TIMEOUT_MS = 10_000;
 
 const toApiError = ({ code, response }) => {
   if (response) {

@@ -1,5 +1,6 @@
 import { createAsyncThunk } from "@reduxjs/toolkit";
 import ApiError from "@api/ApiError";
+import { REQUEST_TIMEOUT_MS } from "@api/httpClient";
 import { ErrorCode } from "@common/protocol";
 import { ClientErrorCode } from "@utils/clientErrorCodes";
 import { selectHasAllowance } from "../selectors/allowanceSelectors";
@@ -17,6 +18,18 @@ const callBilling = async (billing, methodName, ...methodArguments) => {
   }
 };
 
+/** Like `callBilling`, with the request timeout. For methods that never wait for the user. */
+const queryBilling = (billing, methodName) =>
+  new Promise((resolve, reject) => {
+    const timerId = setTimeout(() => {
+      const message = `billing.${methodName} did not settle in ${REQUEST_TIMEOUT_MS} ms`;
+      reject(new ApiError(ClientErrorCode.REQUEST_TIMEOUT, message));
+    }, REQUEST_TIMEOUT_MS);
+    callBilling(billing, methodName)
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timerId));
+  });
+
 /** Posts every receipt. Resolves to the error for an invalid one, or to null. */
 const submitReceipts = async (entitlements, { dispatch, extra }) => {
   let invalidReceiptError = null;
@@ -32,7 +45,7 @@ const submitReceipts = async (entitlements, { dispatch, extra }) => {
 };
 
 const submitStoredReceipts = async (thunkApi) => {
-  await submitReceipts(await callBilling(thunkApi.extra.billing, "entitlements"), thunkApi);
+  await submitReceipts(await queryBilling(thunkApi.extra.billing, "entitlements"), thunkApi);
 };
 
 /** Resolves to whether the user can now create a trip. */
@@ -44,7 +57,7 @@ const redeemEntitlements = async (entitlements, thunkApi) => {
 };
 
 export const fetchProducts = createAsyncThunk("billing/fetchProducts", (_, { extra }) =>
-  callBilling(extra.billing, "products"),
+  queryBilling(extra.billing, "products"),
 );
 
 /** Posts the store's receipts again, which credits a failed upload or a renewal. */
