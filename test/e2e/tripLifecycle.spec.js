@@ -1,4 +1,4 @@
-import { TRIP_DURATION_MS } from "../../common/limits.js";
+import { MAX_TRIP_NAME_LENGTH, TRIP_DURATION_MS } from "../../common/limits.js";
 import { connectMember } from "./support/crew.js";
 import expectNoSeriousViolations from "./support/expectNoSeriousViolations.js";
 import { expect, test } from "./support/fixtures.js";
@@ -51,11 +51,12 @@ test("the owner changes the mode, destination and code, and ends the trip", asyn
   server,
   openOwnerTrip,
 }) => {
-  const { page, trip } = await openOwnerTrip();
+  const { page, trip } = await openOwnerTrip({ trip: { name: "W".repeat(MAX_TRIP_NAME_LENGTH) } });
   const socket = await connectMember(server.url, trip, "Ria");
   const waitForUpdatedTrip = async () => (await socket.waitForEvent("trip.updated")).trip;
   const selectMenuItem = async (name) => {
     await getButton(page, "Trip menu").click();
+    await expect(getHeading(page.getByRole("dialog"), trip.name)).toBeInViewport({ ratio: 1 });
     await getButton(page, new RegExp(`^${name}`)).click();
   };
   await socket.sendMessage("See you there");

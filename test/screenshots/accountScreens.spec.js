@@ -38,6 +38,9 @@ test("Home, Sign in, Create trip, Share, Paywall and Settings", async ({
   await captureScreen(page, "create-pin");
   await page.keyboard.press("Escape");
   await captureScreen(page, "create");
+  await pressButton("Back");
+  await captureScreen(page, "create-discard");
+  await pressButton("Keep editing");
   await pressButton("Start trip");
   await page.getByTestId("trip-code").waitFor();
   await captureScreen(page, "share");
@@ -48,6 +51,18 @@ test("Home, Sign in, Create trip, Share, Paywall and Settings", async ({
   await pressButton("Back");
   await getHeading(page, "Ended").waitFor();
   await captureScreen(page, "home");
+
+  await page.evaluate(() => {
+    const { billing } = window.preview.services;
+    const { products } = billing;
+    billing.products = async () => {
+      billing.products = products;
+      return [];
+    };
+  });
+  await pressButton("Create trip");
+  await captureScreen(page, "paywall-unavailable");
+  await pressButton("Close");
 
   await pressButton("Create trip");
   await captureScreen(page, "paywall");
@@ -62,9 +77,17 @@ test("Home, Sign in, Create trip, Share, Paywall and Settings", async ({
 
   await pressButton("Settings");
   await captureScreen(page, "settings");
+  await pressButton("Data credits");
+  await captureScreen(page, "settings-data-credits");
+  await pressButton("Close");
   await pressButton(/^Delete account/);
   await captureScreen(page, "settings-delete-account");
-  await page.keyboard.press("Escape");
+  proxy.dropPackets();
+  await getButton(page.getByRole("dialog"), "Delete account").click();
+  await captureScreen(page, "request-pending");
+  await getButton(page, "Retry").waitFor();
+  await captureScreen(page, "request-timeout");
+  await pressButton("Cancel");
   proxy.cut();
   await pressButton("Back");
   await captureScreen(page, "home-offline");

@@ -44,3 +44,27 @@ test("the join page", async ({ demoServer, openJoinPage, device, names, captureS
   await getHeading(page, "Trip ended").waitFor();
   await captureScreen(page, "browser-trip-ended");
 });
+
+test("the join page's notices", async ({
+  server,
+  openJoinPage,
+  joinInBrowser,
+  device,
+  names,
+  captureScreen,
+}) => {
+  const { trip } = await server.createTrip({ name: names.tripName });
+  const { page, context } = await joinInBrowser(trip, { ...device, displayName: names.guestName });
+  await page.goto("/j/K7M2QX");
+  await captureScreen(page, "browser-other-trip");
+  await getButton(page, "Join trip").click();
+  await captureScreen(page, "browser-switch-confirmation");
+  await (await context.newPage()).goto("/");
+  await getButton(page, "Use this tab").waitFor();
+  await page.bringToFront();
+  await captureScreen(page, "browser-inactive-tab");
+
+  const baseURL = server.url.replace("127.0.0.1", "roamcall.test");
+  const { page: insecurePage } = await openJoinPage({ ...device, baseURL, code: trip.code });
+  await captureScreen(insecurePage, "browser-insecure-origin");
+});
