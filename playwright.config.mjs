@@ -4,6 +4,25 @@ import findChromium from "./test/e2e/support/findChromium.js";
 
 const supportDirectory = path.join(import.meta.dirname, "test/e2e/support");
 
+const DISABLED_FEATURES = [
+  // Each browser context would load two pages for its address bar, for over 1 s of CPU time.
+  "WebUIOmniboxAimPopup",
+  "WebUIOmniboxPopup",
+  // Chromium reads only the last --disable-features, so these repeat Playwright's.
+  "AimEnabled",
+  "AvoidCorsURLLoaderRestartOnRedirect",
+  "AvoidUnnecessaryBeforeUnloadCheckSync",
+  "DestroyProfileOnBrowserClose",
+  "HttpsFirstBalancedModeAutoEnable",
+  "HttpsUpgrades",
+  "LensOverlay",
+  "MediaRouter",
+  "NetworkTimeServiceQuerying",
+  "OptimizationHints",
+  "PaintHolding",
+  "PreconnectToSearch",
+];
+
 export default defineConfig({
   testDir: "test/e2e",
   testMatch: "*.spec.js",
@@ -20,6 +39,7 @@ export default defineConfig({
     launchOptions: {
       executablePath: findChromium(process.env),
       args: [
+        `--disable-features=${DISABLED_FEATURES.join(",")}`,
         "--disable-gpu",
         "--disable-quic",
         "--no-proxy-server",
