@@ -17,11 +17,10 @@ export const broadcastFixes = (room) => {
     if (member.hasUnsentFix) fixes.push(encodeFix(member.memberIndex, member.location));
     member.hasUnsentFix = false;
   }
-  const payload =
-    fixes.length > 0 ? encodeEvent({ type: ServerEvent.LOCATION_UPDATE, fixes }) : null;
+  const frame = fixes.length > 0 ? encodeEvent({ type: ServerEvent.LOCATION_UPDATE, fixes }) : null;
 
   for (const socket of room.sockets) {
-    if (!payload && !socket.hasMissedFixes) continue;
+    if (!frame && !socket.hasMissedFixes) continue;
     if (socket.isCongested) {
       socket.hasMissedFixes = true;
       room.fixThrottle.request();
@@ -29,7 +28,7 @@ export const broadcastFixes = (room) => {
       socket.hasMissedFixes = false;
       socket.sendEvent({ type: ServerEvent.LOCATION_UPDATE, fixes: listFixes(room) });
     } else {
-      socket.sendText(payload);
+      socket.sendFrame(frame);
     }
   }
 };

@@ -1,11 +1,15 @@
-import { WebSocket } from "ws";
+import { Sender, WebSocket } from "ws";
 import { ServerEvent } from "../../common/protocol.js";
 import { RateWindow } from "./RateWindow.js";
 
-const TEXT_FRAME_OPTIONS = { binary: false };
+const TEXT_FRAME_OPTIONS = { fin: true, opcode: 1 };
+const BINARY_FRAME_OPTIONS = { fin: true, opcode: 2 };
 const POLICY_VIOLATION_CLOSE_CODE = 1008;
 
-export const encodeEvent = (event) => Buffer.from(JSON.stringify(event));
+const encodeFrame = (payload, options) => Buffer.concat(Sender.frame(payload, options));
+export const encodeEvent = (event) =>
+  encodeFrame(Buffer.from(JSON.stringify(event)), TEXT_FRAME_OPTIONS);
+export const encodeChunk = (chunk) => encodeFrame(chunk, BINARY_FRAME_OPTIONS);
 
 const checkHeartbeat = (socket) => socket.checkHeartbeat();
 
@@ -76,18 +80,18 @@ export class ClientSocket extends WebSocket {
     return this.bufferedAmount > this.#limits.congestedBufferBytes;
   }
 
-  /** `payload` comes from `encodeEvent`, so that a broadcast serializes once. */
-  sendText(payload) {
-    this.send(payload, TEXT_FRAME_OPTIONS);
+  /**
+   * `frame` comes from `encodeEvent` or `encodeChunk`, so that a broadcast is framed once. Without
+   * compression ws queues nothing itself, so its control frames stay in order with these.
+   */
+  sendFrame(frame) {
+    if (this.readyState !== WebSocket.OPEN) return;
+    this.#tcpSocket.write(frame);
     if (!this.#tcpSocket.writableCorked) this.enforceBufferLimit();
   }
 
-  sendBinary(payload) {
-    this.send(payload);
-  }
-
   sendEvent(event) {
-    this.sendText(encodeEvent(event));
+    this.sendFrame(encodeEvent(event));
   }
 
   sendError(code, message) {

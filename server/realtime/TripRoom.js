@@ -56,9 +56,9 @@ export class TripRoom {
   }
 
   broadcast(event, isRecipient) {
-    const payload = encodeEvent(event);
+    const frame = encodeEvent(event);
     for (const socket of this.sockets) {
-      if (!isRecipient || isRecipient(socket)) socket.sendText(payload);
+      if (!isRecipient || isRecipient(socket)) socket.sendFrame(frame);
     }
   }
 

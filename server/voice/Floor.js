@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { ServerEvent, TransmissionEndReason } from "../../common/protocol.js";
+import { encodeChunk } from "../realtime/ClientSocket.js";
 
 /** Floor control for one trip: at most one socket transmits. Its timers run on real time. */
 export class Floor {
@@ -52,9 +53,10 @@ export class Floor {
     if (transmission?.socket !== socket) return;
     transmission.chunkSeq += 1;
     transmission.idleTimeout.refresh();
+    const frame = encodeChunk(chunk);
     for (const recipient of this.#room.sockets) {
       if (recipient.member !== transmission.member && !recipient.isCongested)
-        recipient.sendBinary(chunk);
+        recipient.sendFrame(frame);
     }
   }
 
