@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { setImmediate as yieldToEventLoop } from "node:timers/promises";
+import { setTimeout as delay } from "node:timers/promises";
 import { ErrorCode } from "../../common/protocol.js";
 import { DEFAULT_TRIP_MODE } from "../../common/tripModes.js";
 import { HttpError } from "../http/HttpError.js";
@@ -14,6 +14,8 @@ import {
 } from "./tripRules.js";
 
 const EXPIRY_SLICE_TRIP_COUNT = 4;
+/** Lets the closing handshakes of one slice finish, so that they do not accumulate. */
+const EXPIRY_SLICE_INTERVAL_MS = 8;
 
 /** The life cycle of a trip. Methods take and return rows of the trips table. */
 export const createTripService = ({ clock, database, queries, rooms, chat, users, locations }) => {
@@ -137,7 +139,7 @@ export const createTripService = ({ clock, database, queries, rooms, chat, users
     const selectSlice = () => query.all({ now: clock.now(), limit: EXPIRY_SLICE_TRIP_COUNT });
     for (let trips = selectSlice(); trips.length > 0; trips = selectSlice()) {
       processTrips(trips);
-      await yieldToEventLoop();
+      await delay(EXPIRY_SLICE_INTERVAL_MS);
     }
   };
 
