@@ -2,7 +2,13 @@ import { getComposer, getMessage, sendMessage } from "./support/chat.js";
 import { getCrewRow, openTab } from "./support/crew.js";
 import expectNoSeriousViolations from "./support/expectNoSeriousViolations.js";
 import { expect, submitJoinForm, test } from "./support/fixtures.js";
-import { getButton, getField, getHeading, getToast } from "./support/phoneScreens.js";
+import {
+  getButton,
+  getField,
+  getHeading,
+  getToast,
+  selectTripMenuItem,
+} from "./support/phoneScreens.js";
 
 const WIDE_VIEWPORT = { width: 900, height: 700 };
 
@@ -11,11 +17,6 @@ const getBanner = (page) => page.getByText("Keep this tab open to stay visible."
 const fetchGuests = async (owner, trip) => {
   const { members } = await owner.call("GET", `/trips/${trip.id}`);
   return members.filter(({ role }) => role === "member");
-};
-
-const selectMenuItem = async (page, name) => {
-  await getButton(page, "Trip menu").click();
-  await page.getByRole("dialog").getByRole("button", { name }).click();
 };
 
 const confirmLeave = (page) =>
@@ -68,17 +69,17 @@ test("a guest joins from a link, sets the tone, reloads as the same member and l
   });
 
   await test.step("a reload keeps the member and the tone setting, also after a new code", async () => {
-    await selectMenuItem(page, "Turn on the incoming tone");
+    await selectTripMenuItem(page, "Turn on the incoming tone");
     await expect(getToast(page, "Incoming tone is on")).toBeVisible();
     const { code } = (await owner.call("POST", `/trips/${trip.id}/code`)).trip;
     await expect(page).toHaveURL(`/j/${code}`);
     await page.reload();
-    await selectMenuItem(page, "Turn off the incoming tone");
+    await selectTripMenuItem(page, "Turn off the incoming tone");
     expect(await fetchGuests(owner, trip)).toMatchObject([{ displayName: "Ria", state: "active" }]);
   });
 
   await test.step("Leave returns to the form, and a reload does not rejoin", async () => {
-    await selectMenuItem(page, "Leave");
+    await selectTripMenuItem(page, "Leave");
     await confirmLeave(page);
     await ownerSocket.waitForEvent("member.removed");
     await page.reload();
@@ -157,7 +158,7 @@ test("a link to another trip opens its Join form, and the menu opens the app", a
   const requestedUrls = [];
   session.on("Page.frameRequestedNavigation", ({ url }) => requestedUrls.push(url));
   await session.send("Page.enable");
-  await selectMenuItem(page, "Open in the app");
+  await selectTripMenuItem(page, "Open in the app");
   await expect.poll(() => requestedUrls).toEqual([`roamcall://j/${otherTrip.code}`]);
   await expect(getBanner(page)).toBeVisible();
 });

@@ -2,7 +2,7 @@ import { MAX_TRIP_NAME_LENGTH, TRIP_DURATION_MS } from "../../common/limits.js";
 import { connectMember } from "./support/crew.js";
 import expectNoSeriousViolations from "./support/expectNoSeriousViolations.js";
 import { expect, test } from "./support/fixtures.js";
-import { getButton, getField, getHeading } from "./support/phoneScreens.js";
+import { getButton, getField, getHeading, selectTripMenuItem } from "./support/phoneScreens.js";
 
 test("acceptance check 10: a blocked member who re-enters the code is refused", async ({
   server,
@@ -54,11 +54,6 @@ test("the owner changes the mode, destination and code, and ends the trip", asyn
   const { page, trip } = await openOwnerTrip({ trip: { name: "W".repeat(MAX_TRIP_NAME_LENGTH) } });
   const socket = await connectMember(server.url, trip, "Ria");
   const waitForUpdatedTrip = async () => (await socket.waitForEvent("trip.updated")).trip;
-  const selectMenuItem = async (name) => {
-    await getButton(page, "Trip menu").click();
-    await expect(getHeading(page.getByRole("dialog"), trip.name)).toBeInViewport({ ratio: 1 });
-    await getButton(page, new RegExp(`^${name}`)).click();
-  };
   await socket.sendMessage("See you there");
 
   await getButton(page, "Trip mode: Drive").click();
@@ -66,7 +61,7 @@ test("the owner changes the mode, destination and code, and ends the trip", asyn
   await page.getByText("Hike", { exact: true }).click();
   expect((await waitForUpdatedTrip()).mode).toBe("hike");
 
-  await selectMenuItem("Set destination");
+  await selectTripMenuItem(page, "Set destination");
   await expect(page.getByRole("dialog")).toHaveCount(0);
   await getField(page, "Destination").fill("37.906, -122.545");
   await getButton(page, /^Meeting point/).click();
@@ -76,13 +71,13 @@ test("the owner changes the mode, destination and code, and ends the trip", asyn
   expect((await waitForUpdatedTrip()).destination).toMatchObject({ lat: 37.906, lon: -122.545 });
   await expect(page.getByText("Hike · 0 of 2 arrived")).toBeVisible();
 
-  await selectMenuItem("New code");
+  await selectTripMenuItem(page, "New code");
   await expect(getHeading(page, "Get a new code?")).toBeVisible();
   await getButton(page, "New code").click();
   const { code } = await waitForUpdatedTrip();
   await expect(page.getByText(`The new code is ${code}`)).toBeVisible();
 
-  await selectMenuItem("End trip");
+  await selectTripMenuItem(page, "End trip");
   await expect(getHeading(page, "End this trip?")).toBeVisible();
   await getButton(page, "End trip").click();
   expect(await socket.closed).toBe(4410);

@@ -4,7 +4,7 @@ import { VOICE_SAMPLE_RATE } from "@common/voiceChunk";
 const { abs, PI, sin } = Math;
 
 export const SPEECH_PITCH_HZ = 200;
-export const SPEECH_AMPLITUDE = 0.5;
+const SPEECH_AMPLITUDE = 0.5;
 
 export const createSine = (
   durationMs,

@@ -6,6 +6,11 @@ export const getField = (page, name) => page.getByRole("textbox", { name, exact:
 export const getHeading = (page, name) => page.getByRole("heading", { name, exact: true });
 export const getToast = (page, text) => page.getByRole("status").filter({ hasText: text });
 
+export const selectTripMenuItem = async (page, name) => {
+  await getButton(page, "Trip menu").click();
+  await page.getByRole("dialog").getByRole("button", { name }).click();
+};
+
 /** Changes the dev panel's settings. */
 export const updateSimulation = (page, changes) =>
   page.evaluate((settings) => window.preview.simulation.updateSettings(settings), changes);

@@ -1,9 +1,9 @@
 import { test as base, expect } from "@playwright/test";
 import { startServerProcess } from "../support/startServerProcess.js";
-import { getCrewRow } from "./support/crew.js";
-import { submitJoinForm } from "./support/fixtures.js";
-import openClient from "./support/openClient.js";
-import { getButton } from "./support/phoneScreens.js";
+import { getCrewRow } from "../e2e/support/crew.js";
+import { submitJoinForm } from "../e2e/support/fixtures.js";
+import openClient from "../e2e/support/openClient.js";
+import { getButton } from "../e2e/support/phoneScreens.js";
 
 const COMPILATION_TIMEOUT_MS = 90_000;
 

@@ -1,13 +1,13 @@
 import { getDistance } from "geolib";
-import { connectMember } from "./support/crew.js";
-import expectNoSeriousViolations from "./support/expectNoSeriousViolations.js";
-import { expect, test } from "./support/fixtures.js";
+import { connectMember } from "../e2e/support/crew.js";
+import expectNoSeriousViolations from "../e2e/support/expectNoSeriousViolations.js";
+import { expect, test } from "../e2e/support/fixtures.js";
 import {
   createAccountClient,
   getButton,
   getHeading,
   spendFreeTrips,
-} from "./support/phoneScreens.js";
+} from "../e2e/support/phoneScreens.js";
 
 const MUNICH = { lat: 48.1374, lon: 11.5755 };
 const DACHAU = { name: "Dachau", lat: 48.26, lon: 11.434 };

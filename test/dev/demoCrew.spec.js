@@ -1,5 +1,5 @@
-import { getCrewRow, openTab } from "./support/crew.js";
-import { expect, test } from "./support/fixtures.js";
+import { getCrewRow, openTab } from "../e2e/support/crew.js";
+import { expect, test } from "../e2e/support/fixtures.js";
 
 test("the demo crew chats, speaks and arrives, and continues through a page reload", async ({
   demoServer,
