@@ -56,7 +56,8 @@ export const createAccountService = ({
       queries.reserveSeqsOfUser.run({ userId });
       queries.insertDeviceBlocksOfUser.run({ userId });
       queries.eraseMessageTextsOfUser.run({ userId });
-      // Cascades to the memberships, and from them to messages, transmissions and locations.
+      queries.eraseLocationsOfUser.run({ userId });
+      // Cascades to the memberships, and from them to messages and transmissions.
       queries.deleteUser.run({ id: userId });
       return ownedTrips.map(trips.saveClosure);
     });

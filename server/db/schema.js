@@ -1,5 +1,6 @@
 import { sql } from "drizzle-orm";
 import {
+  blob,
   foreignKey,
   index,
   integer,
@@ -150,20 +151,13 @@ export const messages = sqliteTable(
   ],
 );
 
-/** The fields of a MemberLocation. Only active members of open trips have a row. */
+/**
+ * A row is appended with each membership and outlives it. Its `record` has a fixed size, so that it
+ * too is never moved, and is erased in place. locationRecord.js defines the format.
+ */
 export const locations = sqliteTable("locations", {
-  membershipId: createMembershipReference().primaryKey(),
-  isEnabled: integer({ mode: "boolean" }).notNull(),
-  hasArrived: integer({ mode: "boolean" }).notNull(),
-  at: integer(),
-  lat: real(),
-  lon: real(),
-  accuracyM: real(),
-  speedMps: real(),
-  headingDeg: real(),
-  stoppedAt: integer(),
-  stopLat: real(),
-  stopLon: real(),
+  membershipId: integer().primaryKey(),
+  record: blob({ mode: "buffer" }).notNull(),
 });
 
 export const transmissions = sqliteTable(

@@ -11,7 +11,7 @@ const DISTANCE_PRECISION_M = 0.01;
 
 const toKnownValue = (value) => ((value ?? -1) < 0 ? null : value);
 
-/** A member's newest fix and the state that their status derives from: a row of `locations`. */
+/** A member's newest fix and the state that their status derives from. */
 export class MemberLocation {
   isEnabled = true;
   hasArrived = false;
@@ -26,9 +26,8 @@ export class MemberLocation {
   stopLat = null;
   stopLon = null;
 
-  constructor(membershipId, storedRow) {
-    this.membershipId = membershipId;
-    Object.assign(this, storedRow);
+  constructor(storedFields) {
+    Object.assign(this, storedFields);
   }
 
   get hasFix() {

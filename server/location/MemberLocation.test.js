@@ -7,7 +7,7 @@ const DESTINATION = { lat: 46.5, lon: 8 };
 
 /** Applies fixes that are `distanceM` from the destination, and returns the status after each. */
 const listStatuses = (fixes, destination = DESTINATION) => {
-  const location = new MemberLocation(1);
+  const location = new MemberLocation();
   return fixes.map(({ minute = 0, distanceM = 5000, accuracyM = 5, speedMps = null }) => {
     const at = minute * MINUTE_MS;
     location.applyFix(
@@ -21,7 +21,7 @@ const listStatuses = (fixes, destination = DESTINATION) => {
 
 describe("offline", () => {
   test("begins after 3 minutes, counted from joinedAt or the last fix, and overrides arrived", () => {
-    const location = new MemberLocation(1);
+    const location = new MemberLocation();
     expect(location.deriveStatus(3 * MINUTE_MS, JOINED_AT)).toBe("on_the_way");
     expect(location.deriveStatus(3 * MINUTE_MS + 1, JOINED_AT)).toBe("offline");
     location.applyFix({ ...DESTINATION, accuracyM: 5 }, MINUTE_MS, DESTINATION);

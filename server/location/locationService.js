@@ -1,5 +1,6 @@
 import { MAX_FIX_AGE_MS } from "../../common/limits.js";
 import { processInSlices } from "../jobs.js";
+import { encodeLocationRecord } from "./locationRecord.js";
 
 const countMembers = (room) => room.members.length;
 const STATUS_SLICE = { maxCost: 64, getCost: countMembers };
@@ -18,7 +19,9 @@ export const createLocationService = ({ limits, clock, logger, database, queries
     if (unsavedMembers.length === 0) return;
     try {
       database.runUnsyncedTransaction(() => {
-        for (const { location } of unsavedMembers) queries.upsertLocation.run(location);
+        for (const { id, location } of unsavedMembers) {
+          queries.updateLocation.run({ membershipId: id, record: encodeLocationRecord(location) });
+        }
       });
     } catch (error) {
       logger.error({ error, locationCount: unsavedMembers.length }, "Location write failed");

@@ -11,7 +11,7 @@ export class RoomMember {
   constructor(room, membership, storedLocation, chatRate) {
     this.room = room;
     this.chatRate = new RateWindow(chatRate);
-    this.location = new MemberLocation(membership.id, storedLocation);
+    this.location = new MemberLocation(storedLocation);
     this.applyMembership(membership);
   }
 
@@ -36,7 +36,7 @@ export class RoomMember {
 
   /** Discards the location together with its pending write. */
   resetLocation() {
-    this.location = new MemberLocation(this.id);
+    this.location = new MemberLocation();
     this.hasUnsavedLocation = false;
   }
 

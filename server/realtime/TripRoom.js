@@ -1,5 +1,6 @@
 import { CloseCode, ServerEvent, TransmissionEndReason } from "../../common/protocol.js";
 import { broadcastFixes } from "../location/broadcastFixes.js";
+import { decodeLocationRecord } from "../location/locationRecord.js";
 import { Throttle } from "../Throttle.js";
 import { serializeMember } from "../trips/serializeMember.js";
 import { getDestination, serializeTrip } from "../trips/tripRules.js";
@@ -23,7 +24,9 @@ export class TripRoom {
     this.lastSeq = lastSeq;
     this.floor = new Floor(this, context);
     this.fixThrottle = this.createFixThrottle();
-    const locationsById = new Map(locations.map((row) => [row.membershipId, row]));
+    const locationsById = new Map(
+      locations.map((row) => [row.membershipId, decodeLocationRecord(row.record)]),
+    );
     /** Current and former members, by ascending `memberIndex`. */
     this.members = memberships.map((row) => this.createMember(row, locationsById.get(row.id)));
   }

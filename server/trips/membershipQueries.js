@@ -48,10 +48,15 @@ export const prepareMembershipQueries = (orm) => ({
     .prepare(),
 });
 
-/** Reactivates or inserts the membership, and returns its row. Runs inside a transaction. */
-export const saveActiveMembership = (queries, membership) =>
-  queries.reactivateMembership.get(membership) ??
-  queries.insertMembership.get({
+const insertMembership = (queries, membership) => {
+  const row = queries.insertMembership.get({
     ...membership,
     ...queries.allocateMemberIndex.get({ id: membership.tripId }),
   });
+  queries.insertErasedLocation.run({ membershipId: row.id });
+  return row;
+};
+
+/** Reactivates or inserts the membership, and returns its row. Runs inside a transaction. */
+export const saveActiveMembership = (queries, membership) =>
+  queries.reactivateMembership.get(membership) ?? insertMembership(queries, membership);

@@ -84,12 +84,12 @@ export const createMembershipService = ({
     if (!state) return;
 
     chat.commitPendingMessages();
-    const { changes: deletedLocationCount } = database.runTransaction(() => {
+    database.runTransaction(() => {
       queries.updateMembershipState.run({ id: member.id, state });
-      return queries.deleteLocation.run({ membershipId: member.id });
+      queries.eraseLocation.run({ membershipId: member.id });
     });
     room.deactivateMember(member, state);
-    if (deletedLocationCount > 0) database.purgeDeletedRows();
+    database.purgeDeletedRows();
   };
 
   return { isKnownCode, checkJoin, joinTrip, changeMemberState };

@@ -99,7 +99,7 @@ export const createTripService = ({ clock, database, queries, rooms, chat, users
 
   /** Runs inside a transaction. Pass the result to `publishTrip` after the commit. */
   const saveClosure = (trip) => {
-    queries.deleteLocationsOfTrip.run({ tripId: trip.id });
+    queries.eraseLocationsOfTrip.run({ tripId: trip.id });
     return saveTrip(trip, calculateClosure(trip, clock.now()));
   };
 

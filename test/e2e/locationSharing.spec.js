@@ -1,6 +1,6 @@
-import Database from "better-sqlite3";
 import { TRIP_DURATION_MS } from "../../common/limits.js";
 import moveNorth from "../support/moveNorth.js";
+import selectStoredLocations from "../support/selectStoredLocations.js";
 import { getCrewRow, openTab } from "./support/crew.js";
 import expectNoSeriousViolations from "./support/expectNoSeriousViolations.js";
 import { expect, test } from "./support/fixtures.js";
@@ -13,12 +13,7 @@ const START_POSITION = moveNorth(DESTINATION, 6000);
 const pressDialogButton = (page, name) =>
   page.getByRole("dialog").getByRole("button", { name }).click();
 
-const listStoredLongitudes = (server) => {
-  const database = new Database(server.config.databasePath, { readonly: true });
-  const longitudes = database.prepare("SELECT lon FROM locations").pluck().all();
-  database.close();
-  return longitudes;
-};
+const listStoredLongitudes = (server) => selectStoredLocations(server).map(({ lon }) => lon);
 
 /** Installs a controllable clock, and counts the page's requests to the Geolocation API. */
 const instrumentPage = async ({ page }) => {

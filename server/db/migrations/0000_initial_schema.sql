@@ -22,18 +22,7 @@ CREATE TABLE `entitlements` (
 CREATE INDEX `entitlements_user` ON `entitlements` (`user_id`,`active_until`);--> statement-breakpoint
 CREATE TABLE `locations` (
 	`membership_id` integer PRIMARY KEY NOT NULL,
-	`is_enabled` integer NOT NULL,
-	`has_arrived` integer NOT NULL,
-	`at` integer,
-	`lat` real,
-	`lon` real,
-	`accuracy_m` real,
-	`speed_mps` real,
-	`heading_deg` real,
-	`stopped_at` integer,
-	`stop_lat` real,
-	`stop_lon` real,
-	FOREIGN KEY (`membership_id`) REFERENCES `memberships`(`id`) ON UPDATE no action ON DELETE cascade
+	`record` blob NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `memberships` (

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { ProtocolClient } from "../../support/ProtocolClient.js";
+import selectStoredLocations from "../../support/selectStoredLocations.js";
 import {
   addGuest,
   DAY_MS,
@@ -209,7 +210,7 @@ describe("account deletion", () => {
     });
     await expectError(sam.request("GET", "/account"), 401, "unauthorized");
     expect(selectRows(server, "transmissions")).toHaveLength(0);
-    expect(selectRows(server, "locations")).toHaveLength(0);
+    expect(selectStoredLocations(server)).toHaveLength(0);
 
     await server.restart();
     const socket = await (await addGuest(server, trip, "Kim")).connect(trip.id);

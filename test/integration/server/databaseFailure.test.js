@@ -1,8 +1,9 @@
 import { randomUUID } from "node:crypto";
 import Database from "better-sqlite3";
 import { ProtocolClient } from "../../support/ProtocolClient.js";
+import selectStoredLocations from "../../support/selectStoredLocations.js";
 import { createChunk, POSITION, requestJoin, startCrew, takeFloor } from "./support/crew.js";
-import { getConnection, selectRows } from "./support/database.js";
+import { getConnection } from "./support/database.js";
 import { expectError } from "./support/expectError.js";
 
 // Each of these makes writes fail, and returns a function that ends the failure.
@@ -103,7 +104,7 @@ test("the map and voice continue during a failure, and their writes follow after
   }
   const listStoredLatitudes = async () => {
     await server.instance.runJobs();
-    return selectRows(server, "locations").map(({ lat }) => lat);
+    return selectStoredLocations(server).map(({ lat }) => lat);
   };
   expect(await listStoredLatitudes()).toEqual([1]);
   endFailure();

@@ -1,7 +1,7 @@
 import moveNorth from "../../support/moveNorth.js";
+import selectStoredLocations from "../../support/selectStoredLocations.js";
 import { waitUntil } from "../../support/waitUntil.js";
 import { DESTINATION, MINUTE_MS, POSITION, startCrew, submitFix } from "./support/crew.js";
-import { selectRows } from "./support/database.js";
 
 const fetchFixes = async ({ owner, trip }) => {
   const socket = await owner.connect(trip.id);
@@ -127,9 +127,9 @@ test("write-behind stores the last fix and no history", async () => {
   const { server, ria } = await startCrew({ limits: { fixWriteIntervalMs: 20 } });
   for (const lat of [1, 2]) {
     ria.socket.sendFix({ lat, lon: 0 });
-    await waitUntil(() => selectRows(server, "locations").some((row) => row.lat === lat));
+    await waitUntil(() => selectStoredLocations(server).some((row) => row.lat === lat));
   }
-  expect(selectRows(server, "locations")).toHaveLength(1);
+  expect(selectStoredLocations(server)).toHaveLength(1);
 });
 
 test("status is derived on a fix, on a destination change and by the job", async () => {

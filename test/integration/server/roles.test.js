@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { ProtocolClient } from "../../support/ProtocolClient.js";
 import { ProtocolSocket } from "../../support/ProtocolSocket.js";
 import { startTestServer } from "../../support/startTestServer.js";
+import selectStoredLocations from "../../support/selectStoredLocations.js";
 import { createChunk, createCrew, DAY_MS, MINUTE_MS, POSITION } from "./support/crew.js";
 import { getConnection } from "./support/database.js";
 
@@ -133,9 +134,10 @@ describe.each(CASES)("role $role, trip $tripState", ({ tripState, role, roleInde
     if (expectedCloseCode) {
       expect(await socket.closed).toBe(expectedCloseCode);
       expect(socket.events).toEqual([]);
-      for (const tableName of ["messages", "locations", "transmissions"]) {
+      for (const tableName of ["messages", "transmissions"]) {
         expect(countRowsOfTrip(tableName, trip)).toBe(0);
       }
+      expect(selectStoredLocations(server).map(({ tripId }) => tripId)).not.toContain(trip.id);
       if (isActive) expect(await sam.socket.drainEvents()).toEqual([]);
     } else {
       await Promise.all([socket.waitForEvent("pong"), socket.waitForEvent("chat.message")]);

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { ProtocolClient } from "../../support/ProtocolClient.js";
+import selectStoredLocations from "../../support/selectStoredLocations.js";
 import {
   addGuest,
   DAY_MS,
@@ -120,7 +121,7 @@ describe("trips", () => {
 
     await server.advanceClock(2 * DAY_MS);
     expect(await owner.call("POST", `${tripPath}/close`)).toEqual(response);
-    expect(selectRows(server, "locations")).toHaveLength(0);
+    expect(selectStoredLocations(server)).toHaveLength(0);
   });
 
   test("the expiry job closes a trip at 24 hours and no earlier", async () => {
@@ -131,7 +132,7 @@ describe("trips", () => {
     expect(await ria.socket.closed).toBe(4410);
     expect(ria.socket.events.at(-1)).toEqual({ type: "trip.closed", reason: "expired" });
     expect(selectRows(server, "trips")[0].closed_at).toBe(trip.closesAt);
-    expect(selectRows(server, "locations")).toHaveLength(0);
+    expect(selectStoredLocations(server)).toHaveLength(0);
   });
 
   test("a trip is closed from closesAt on, before the expiry job runs", async () => {
@@ -208,7 +209,7 @@ describe("memberships", () => {
       expect(ria.socket.events.at(-1)).toEqual(removal);
       expect((await fetchMember(ria)).state).toBe(state);
       await server.advanceClock(10 * MINUTE_MS);
-      expect(selectRows(server, "locations")).toHaveLength(0);
+      expect(selectStoredLocations(server)).toHaveLength(0);
 
       await ria.joinTrip(trip.code, "Maria");
       const rejoinedMember = await fetchMember(ria);
