@@ -83,9 +83,9 @@ test("a toast outlasts the previous toast's timeout, even if that is due before 
   await screen.findByText("Home");
   await act(async () => store.dispatch(displayToast({ text: "Tom joined" })));
 
-  const showToast = Toast.show;
+  const originalShow = Toast.show;
   jest.spyOn(Toast, "show").mockImplementationOnce((options) => {
-    showToast(options);
+    originalShow(options);
     jest.advanceTimersByTime(5000);
   });
   await act(async () => store.dispatch(displayToast({ text: "Ria joined" })));
