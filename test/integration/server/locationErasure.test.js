@@ -1,7 +1,7 @@
 import { randomBytes, randomUUID } from "node:crypto";
 import fc from "fast-check";
 import { createDomainServices } from "../../../server/createDomainServices.js";
-import { getConnection, readDatabaseFiles } from "./support/database.js";
+import { encodeDouble, getConnection, readDatabaseFiles } from "./support/database.js";
 import { startServer } from "./support/startServer.js";
 
 const TRIP_COUNT = 12;
@@ -9,8 +9,6 @@ const GUEST_COUNT = 99;
 const ROUND_COUNT = 6;
 const ERASED_LATITUDE = 12.34567;
 const RETAINED_LATITUDE = 47.36667;
-
-const encodeDouble = (value) => Buffer.from(new Float64Array([value]).buffer).reverse();
 
 test("no copy of a deleted fix remains among the fixes of many other members", async () => {
   const server = await startServer();

@@ -11,10 +11,7 @@ import {
   submitFix,
   takeFloor,
 } from "./support/crew.js";
-import { getConnection, readDatabaseFiles } from "./support/database.js";
-
-/** SQLite stores a REAL as a big-endian double. */
-const encodeReal = (value) => Buffer.from(new Float64Array([value]).buffer).reverse();
+import { encodeDouble, getConnection, readDatabaseFiles } from "./support/database.js";
 
 const waitForPurge = (server, bytes) => waitUntil(() => !readDatabaseFiles(server).includes(bytes));
 
@@ -46,7 +43,7 @@ describe("the database files", () => {
       ({ owner, tripPath }) => owner.call("POST", `${tripPath}/close`),
       ({ server }) => server.advanceClock(DAY_MS),
     ];
-    const latitudeBytes = encodeReal(POSITION.lat);
+    const latitudeBytes = encodeDouble(POSITION.lat);
     await Promise.all(
       deletions.map(async (deleteFix) => {
         const crew = await startCrew({ limits });
